@@ -1,0 +1,28 @@
+import type { Instant, LocalDate } from '@/lib/dates/localDates';
+import type { Units } from '@/lib/numbers/quantities';
+
+export const TAPE_FIELDS = ['chest', 'arm', 'waist', 'hips', 'thigh'] as const;
+export type TapeField = (typeof TAPE_FIELDS)[number];
+export type MeasurementField = 'weight' | TapeField;
+
+export interface MeasurementDay extends Record<MeasurementField, number | null> {
+  id: string;
+  programId: string | null;
+  date: LocalDate;
+  units: Units;
+  /** Files in the `photos` directory. The first is the thumbnail. */
+  photoFileNames: string[];
+  note: string;
+  createdAt: Instant;
+}
+
+/** The measurement form as typed, stored while a picker is open because Android may kill the app. */
+export interface MeasurementDraft {
+  /** Null for a new measurement day. */
+  measurementDayId: string | null;
+  date: LocalDate;
+  units: Units;
+  texts: Record<MeasurementField, string>;
+  photoFileNames: string[];
+  note: string;
+}

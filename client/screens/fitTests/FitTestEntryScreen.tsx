@@ -1,0 +1,3 @@
+export function FitTestEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FitTestList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusPointsScreen(): null {
+  return null;
+}

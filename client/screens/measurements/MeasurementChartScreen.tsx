@@ -1,0 +1,3 @@
+export function MeasurementChartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MeasurementEntryScreen(): null {
+  return null;
+}

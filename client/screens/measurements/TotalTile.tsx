@@ -1,0 +1,3 @@
+export function TotalTile(): null {
+  return null;
+}

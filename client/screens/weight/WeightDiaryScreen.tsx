@@ -1,0 +1,3 @@
+export function WeightDiaryScreen(): null {
+  return null;
+}

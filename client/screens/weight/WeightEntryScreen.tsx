@@ -1,0 +1,3 @@
+export function WeightEntryScreen(): null {
+  return null;
+}

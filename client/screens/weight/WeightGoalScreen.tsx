@@ -1,0 +1,3 @@
+export function WeightGoalScreen(): null {
+  return null;
+}

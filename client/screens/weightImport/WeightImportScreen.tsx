@@ -1,0 +1,3 @@
+export function WeightImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExerciseHistoryScreen(): null {
+  return null;
+}

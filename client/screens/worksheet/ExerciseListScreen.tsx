@@ -1,0 +1,3 @@
+export function ExerciseListScreen(): null {
+  return null;
+}

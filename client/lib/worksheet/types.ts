@@ -26,3 +26,41 @@ export interface SetResult extends WorkoutKey {
   units: Units;
   createdAt: Instant;
 }
+
+/** The fields of an exercise that the user edits. */
+export type ExerciseValues = Pick<Exercise, 'name' | 'isWeighted' | 'setCount'>;
+
+export interface SetValues {
+  reps: number;
+  weight: number | null;
+  units: Units;
+}
+
+/** A set that was not skipped. */
+export type CompletedSet = SetResult & SetValues;
+
+/** A position in the order of results: by `date`, then by `createdAt`. */
+export type ResultTimestamp = Pick<SetResult, 'date' | 'createdAt'>;
+
+/** One exercise's completed sets in one workout, in set order. */
+export interface ExerciseSession {
+  key: WorkoutKey;
+  date: LocalDate;
+  sets: CompletedSet[];
+}
+
+export interface ExerciseResult {
+  exercise: Exercise;
+  result: CompletedSet;
+}
+
+/** One workout's results, and the earlier results that they are prefilled from and compared with. */
+export interface Worksheet {
+  /** In list order, hidden ones included. */
+  exercises: Exercise[];
+  results: SetResult[];
+  /** The latest earlier sets of each exercise, newest first. */
+  earlierSets: CompletedSet[];
+  /** The best earlier set of each exercise in each unit system. */
+  earlierBestSets: CompletedSet[];
+}

@@ -3,13 +3,18 @@ import type { Units } from '@/lib/numbers/quantities';
 
 export const TAPE_FIELDS = ['chest', 'arm', 'waist', 'hips', 'thigh'] as const;
 export type TapeField = (typeof TAPE_FIELDS)[number];
-export type MeasurementField = 'weight' | TapeField;
+export const MEASUREMENT_FIELDS = ['weight', ...TAPE_FIELDS] as const;
+export type MeasurementField = (typeof MEASUREMENT_FIELDS)[number];
+export type MeasurementMetric = MeasurementField | 'total';
 
-export interface MeasurementDay extends Record<MeasurementField, number | null> {
+export interface MeasurementValues extends Record<MeasurementField, number | null> {
+  units: Units;
+}
+
+export interface MeasurementDay extends MeasurementValues {
   id: string;
   programId: string | null;
   date: LocalDate;
-  units: Units;
   /** Files in the `photos` directory. The first is the thumbnail. */
   photoFileNames: string[];
   note: string;

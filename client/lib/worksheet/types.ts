@@ -44,7 +44,7 @@ export type ResultTimestamp = Pick<SetResult, 'date' | 'createdAt'>;
 
 /** One exercise's completed sets in one workout, in set order. */
 export interface ExerciseSession {
-  key: WorkoutKey;
+  id: string;
   date: LocalDate;
   sets: CompletedSet[];
 }
@@ -63,4 +63,14 @@ export interface Worksheet {
   earlierSets: CompletedSet[];
   /** The best earlier set of each exercise in each unit system. */
   earlierBestSets: CompletedSet[];
+}
+
+export interface ExerciseHistory {
+  exercise: Exercise;
+  /** Newest first. */
+  sessions: ExerciseSession[];
+  hasMore: boolean;
+  first: CompletedSet | null;
+  /** Equals `first` when no later set beat it. */
+  best: CompletedSet | null;
 }

@@ -1,0 +1,13 @@
+import Papa from 'papaparse';
+
+import type { CsvRow } from './model';
+
+/** Makes Excel read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** papaparse's default pattern misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+export function renderCsv(rows: CsvRow[]): string {
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}

@@ -1,0 +1,35 @@
+import type { System } from '@/services/types';
+
+import { createEmitter, type Fake } from './fake';
+
+export interface SystemControls {
+  calls: ('exitApp' | 'openSettings')[];
+  isKeptAwake: () => boolean;
+  enterForeground: () => void;
+  removeListeners: () => void;
+}
+
+export function createFakeSystem(): Fake<System, SystemControls> {
+  const calls: SystemControls['calls'] = [];
+  const foreground = createEmitter();
+  const wakeLocks = new Set<symbol>();
+  return {
+    service: {
+      appVersion: '1.0.0',
+      exitApp: () => void calls.push('exitApp'),
+      openSettings: async () => void calls.push('openSettings'),
+      keepAwake: () => {
+        const wakeLock = Symbol('wakeLock');
+        wakeLocks.add(wakeLock);
+        return () => void wakeLocks.delete(wakeLock);
+      },
+      subscribeToForeground: foreground.subscribe,
+    },
+    controls: {
+      calls,
+      isKeptAwake: () => wakeLocks.size > 0,
+      enterForeground: foreground.emit,
+      removeListeners: foreground.removeListeners,
+    },
+  };
+}

@@ -17,6 +17,7 @@ interface ScheduledCheckIn {
 export interface CheckIn extends ScheduledCheckIn {
   /** Unique within a program. It is also the ID of the check-in's prompt. */
   id: string;
+  programId: string;
   /** Empty once the check-in is recorded. */
   missingItems: CheckInItem[];
   /** The latest of the program's own measurement days that counts toward the check-in. */
@@ -74,6 +75,7 @@ export function getCheckIns(log: ProgramLog, records: ProgramRecords): CheckIn[]
     return {
       ...checkIn,
       id: `checkIn-${checkIn.dayIndex}`,
+      programId: log.program.id,
       missingItems: getMissingItems(checkIn, {
         measurementDays,
         fitTests: records.fitTests.filter(isInPeriod),

@@ -1,15 +1,24 @@
 import type { QueryRunner } from '@/database/database';
 import {
+  selectBoundaryDays,
   selectLatestMeasurementDays,
   selectMeasurementDays,
+  selectPrecedingDays,
   selectProgramMeasurementDays,
 } from '@/database/repositories/measurementDays';
 import type { DateRange } from '@/lib/dates/localDates';
+import { pairWithPreviousDays, type DayPair } from '@/lib/measurements/changes';
 import type { MeasurementDay } from '@/lib/measurements/types';
 import { addBaseline } from '@/lib/program/programRecords';
 import type { Program } from '@/lib/program/types';
 
 import type { Stores } from './stores';
+
+export interface MeasurementPage {
+  /** Newest first. */
+  rows: DayPair[];
+  hasMore: boolean;
+}
 
 /** The program's measurement days, oldest first, preceded by its baseline. */
 export async function readProgramMeasurementDays(
@@ -33,4 +42,23 @@ export async function loadCurrentMeasurementDays(stores: Stores): Promise<Measur
 /** Oldest first. Without a `range`, every day. */
 export function loadMeasurementDays(stores: Stores, range?: DateRange): Promise<MeasurementDay[]> {
   return stores.database.read((runner) => selectMeasurementDays(runner, range));
+}
+
+/** The few days, oldest first, that determine every first-to-latest change over all records. */
+export function loadBoundaryDays(stores: Stores): Promise<MeasurementDay[]> {
+  return stores.database.read(selectBoundaryDays);
+}
+
+/** The latest `rowCount` days. */
+export function loadMeasurementPage(stores: Stores, rowCount: number): Promise<MeasurementPage> {
+  return stores.database.read(async (runner) => {
+    const days = (await selectLatestMeasurementDays(runner, rowCount)).reverse();
+    const precedingDays = days[0] ? await selectPrecedingDays(runner, days[0]) : [];
+    return {
+      rows: pairWithPreviousDays([...precedingDays, ...days])
+        .slice(precedingDays.length)
+        .reverse(),
+      hasMore: precedingDays.length > 0,
+    };
+  });
 }

@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '@/lib/dates/localDates';
 import type { MeasurementDay } from '@/lib/measurements/types';
@@ -8,7 +8,7 @@ import { ALL_FIELD_MASKS, filledFieldMask } from '../filledFieldMask';
 import { measurementDays } from '../schema/measurements';
 
 /** The sort key of a measurement day. */
-export type MeasurementDayPosition = Pick<MeasurementDay, 'date' | 'createdAt' | 'id'>;
+type MeasurementDayPosition = Pick<MeasurementDay, 'date' | 'createdAt' | 'id'>;
 
 const sortColumns = [measurementDays.date, measurementDays.createdAt, measurementDays.id];
 const oldestFirst = sortColumns.map((column) => asc(column));
@@ -57,7 +57,10 @@ export function selectLatestMeasurementDays(
     .limit(rowCount);
 }
 
-/** One index seek per combination of filled fields, each for the ID of its first row in `order`. */
+/**
+ * One index seek per combination of filled fields, each for the ID of its first row in `order`.
+ * The unary plus removes the affinity of `masks.value`, which would rule out the index.
+ */
 function buildFirstIdsQuery(order: SQL[], condition?: SQL): SQL {
   return sql`select (
     select ${measurementDays.id} from ${measurementDays}
@@ -85,13 +88,13 @@ export function selectBoundaryDays(runner: QueryRunner): Promise<MeasurementDay[
   );
 }
 
-/** The last day before `position` of each combination of filled fields, oldest first. */
+/** The last other day before `position` of each combination of filled fields, oldest first. */
 export function selectPrecedingDays(
   runner: QueryRunner,
   { date, createdAt, id }: MeasurementDayPosition,
 ): Promise<MeasurementDay[]> {
   const isEarlier = sql`(${sql.join(sortColumns, sql`, `)}) < (${date}, ${createdAt}, ${id})`;
-  return selectByIds(runner, buildFirstIdsQuery(newestFirst, isEarlier));
+  return selectByIds(runner, buildFirstIdsQuery(newestFirst, and(isEarlier, ne(measurementDays.id, id))));
 }
 
 export async function selectPhotoFileNames(runner: QueryRunner): Promise<string[]> {
@@ -107,6 +110,6 @@ export async function upsertMeasurementDay(runner: QueryRunner, day: Measurement
     .onConflictDoUpdate({ target: measurementDays.id, set: fields });
 }
 
-export async function deleteMeasurementDay(runner: QueryRunner, id: string): Promise<void> {
+export async function deleteMeasurementDayRow(runner: QueryRunner, id: string): Promise<void> {
   await runner.delete(measurementDays).where(eq(measurementDays.id, id));
 }

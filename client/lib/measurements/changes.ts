@@ -28,6 +28,17 @@ export interface DayGroup {
   days: MeasurementDay[];
 }
 
+export interface DayPair {
+  day: MeasurementDay;
+  /** The latest earlier day with the same tape fields. */
+  previousDay: MeasurementDay | null;
+}
+
+/** Only the totals of days with equal keys are comparable. */
+function getTapeFieldsKey(day: MeasurementDay): string {
+  return getFilledTapeFields(day).join();
+}
+
 /** The values of `metric`, leaving out the days without one. */
 export function getReadings(
   days: readonly MeasurementDay[],
@@ -57,16 +68,13 @@ export function getFieldChange(
   return getReadingsChange(getReadings(days, field, units));
 }
 
-/**
- * Groups the days that have a total by their filled tape fields, since only totals of the same fields
- * are comparable. The group with the most recent day comes first.
- */
-export function groupByTapeFields(days: readonly MeasurementDay[]): DayGroup[] {
+/** Groups the days that have a total by their tape fields. The group with the most recent day is first. */
+function groupByTapeFields(days: readonly MeasurementDay[]): DayGroup[] {
   const groups = new Map<string, DayGroup>();
   for (const day of days) {
     const fields = getFilledTapeFields(day);
     if (fields.length === 0) continue;
-    const key = fields.join();
+    const key = getTapeFieldsKey(day);
     const group = groups.get(key) ?? { fields, days: [] };
     group.days.push(day);
     // Deleting first moves the key to the end of the map's order.
@@ -89,4 +97,25 @@ export function getOverallChange(days: readonly MeasurementDay[], units: Units):
   if (!group) return null;
   const change = getReadingsChange(getReadings(group.days, 'total', units));
   return change && { ...change, fields: group.fields };
+}
+
+export function pairWithPreviousDays(days: readonly MeasurementDay[]): DayPair[] {
+  const latestDays = new Map<string, MeasurementDay>();
+  return days.map((day) => {
+    const key = getTapeFieldsKey(day);
+    const previousDay = latestDays.get(key) ?? null;
+    latestDays.set(key, day);
+    return { day, previousDay };
+  });
+}
+
+/** `to` minus `from`. Null if either lacks `metric`, or if their totals add up different fields. */
+export function getDifference(
+  from: MeasurementDay,
+  to: MeasurementDay,
+  metric: MeasurementMetric,
+  units: Units,
+): Quantity | null {
+  if (metric === 'total' && getTapeFieldsKey(from) !== getTapeFieldsKey(to)) return null;
+  return getReadingsChange(getReadings([from, to], metric, units))?.change ?? null;
 }

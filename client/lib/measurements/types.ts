@@ -21,7 +21,10 @@ export interface MeasurementDay extends MeasurementValues {
   createdAt: Instant;
 }
 
-/** The measurement form as typed, stored while a picker is open because Android may kill the app. */
+/** The fields of a measurement day that the user sets. */
+export type MeasurementDayValues = Omit<MeasurementDay, 'id' | 'programId' | 'createdAt'>;
+
+/** The measurement form as typed, stored from the time a picker opens because Android may kill the app. */
 export interface MeasurementDraft {
   /** Null for a new measurement day. */
   measurementDayId: string | null;

@@ -1,0 +1,71 @@
+import {
+  deleteMeasurementDayRow,
+  selectMeasurementDay,
+  selectPrecedingDays,
+  upsertMeasurementDay,
+} from '@/database/repositories/measurementDays';
+import { deleteMeasurementDraft } from '@/database/repositories/measurementDrafts';
+import type { LocalDate } from '@/lib/dates/localDates';
+import type { MeasurementDay, MeasurementDayValues } from '@/lib/measurements/types';
+
+import { createRecordIdentity } from './environment';
+import { deletePhotoFiles } from './photos';
+import { getCurrentProgramId } from './programs';
+import { commitChange } from './revisions';
+import type { Stores } from './stores';
+
+// In this module, `addedFileNames` are the photo files that the open form has written.
+
+export function loadMeasurementDay(stores: Stores, id: string): Promise<MeasurementDay | null> {
+  return stores.database.read((runner) => selectMeasurementDay(runner, id));
+}
+
+/** The days that hold each field's last value before `existing`, or a new day, if dated `date`. */
+export function loadPrecedingDays(
+  stores: Stores,
+  existing: MeasurementDay | null,
+  date: LocalDate,
+): Promise<MeasurementDay[]> {
+  const { id, createdAt } = existing ?? createRecordIdentity(stores);
+  return stores.database.read((runner) => selectPrecedingDays(runner, { id, createdAt, date }));
+}
+
+/** Replaces `existing`, or creates a day in the current program if it is null, then deletes the removed photos. */
+export async function saveMeasurementDay(
+  stores: Stores,
+  existing: MeasurementDay | null,
+  values: MeasurementDayValues,
+  addedFileNames: readonly string[] = [],
+): Promise<void> {
+  const identity = existing ?? { ...createRecordIdentity(stores), programId: getCurrentProgramId(stores) };
+  await commitChange(stores, ['measurements'], async (runner) => {
+    await upsertMeasurementDay(runner, { ...identity, ...values });
+    await deleteMeasurementDraft(runner);
+  });
+  const knownFileNames = [...(existing?.photoFileNames ?? []), ...addedFileNames];
+  await deletePhotoFiles(
+    stores,
+    knownFileNames.filter((fileName) => !values.photoFileNames.includes(fileName)),
+  );
+}
+
+export async function deleteMeasurementDay(
+  stores: Stores,
+  day: MeasurementDay,
+  addedFileNames: readonly string[] = [],
+): Promise<void> {
+  await commitChange(stores, ['measurements'], async (runner) => {
+    await deleteMeasurementDayRow(runner, day.id);
+    await deleteMeasurementDraft(runner);
+  });
+  await deletePhotoFiles(stores, [...day.photoFileNames, ...addedFileNames]);
+}
+
+/** Cancels the form. If this rejects, the draft keeps its photos and reopens at the next launch. */
+export async function discardMeasurementDraft(
+  stores: Stores,
+  addedFileNames: readonly string[],
+): Promise<void> {
+  await stores.database.write(deleteMeasurementDraft);
+  await deletePhotoFiles(stores, addedFileNames);
+}

@@ -1,3 +1,5 @@
+import type { ChartSeries } from '@/lib/charts/chartLayout';
+import type { LocalDate } from '@/lib/dates/localDates';
 import type { DayState } from '@/lib/program/progress';
 
 import type { ExportKind } from './types';
@@ -19,7 +21,13 @@ export interface Report {
 export type CsvRow = (string | number | null)[];
 
 export type ReportSection =
-  StatisticsSection | TableSection | DayGridSection | CalendarSection | BarsSection | PhotosSection;
+  | StatisticsSection
+  | TableSection
+  | ChartSection
+  | DayGridSection
+  | CalendarSection
+  | BarsSection
+  | PhotosSection;
 
 interface TitledSection {
   title: string;
@@ -44,7 +52,7 @@ export interface StatisticsSection {
 export interface TableColumn {
   label: string;
   /** `note` keeps the user's line breaks. `writeIn` is a blank ruled cell to fill in on paper. */
-  type: 'text' | 'number' | 'note' | 'writeIn';
+  type: 'text' | 'date' | 'number' | 'note' | 'writeIn';
   /** At phone width, a detail moves to a line below the row, where `labeled` repeats the column's label. */
   detail?: 'labeled' | 'plain';
 }
@@ -77,6 +85,14 @@ export interface TableSection extends TitledSection, TableRows {
   columns: TableColumn[];
 }
 
+export interface ChartSection extends TitledSection {
+  type: 'chart';
+  series: ChartSeries;
+  /** The chart in words, for screen readers. */
+  description: string;
+  formatDate: (date: LocalDate) => string;
+}
+
 export interface DayGridSection extends TitledSection {
   type: 'dayGrid';
   states: DayState[];
@@ -98,7 +114,9 @@ export interface CalendarSection extends TitledSection {
 
 export interface Bar {
   label: string;
-  value: string;
+  value: number;
+  /** `value` as it is displayed. */
+  text: string;
   /** The bar's length, from 0 to 1. */
   fraction: number;
   color: string;

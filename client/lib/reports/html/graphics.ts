@@ -65,7 +65,7 @@ export function renderDayGrid({ states, caption }: DayGridSection): string {
 const BARS_TEMPLATE = `<table class="bars">{{#bars}}<tr><td>{{label}}</td>
 <td class="bar"><svg width="100%" height="10" aria-hidden="true"><rect width="100%" height="10" rx="5" fill="${colors.inset}"/>
 <rect width="{{percent}}%" height="10" rx="5" fill="{{color}}"/></svg></td>
-<td class="number">{{value}}</td></tr>{{/bars}}</table>`;
+<td class="number">{{text}}</td></tr>{{/bars}}</table>`;
 
 export function renderBars({ bars }: BarsSection): string {
   return Mustache.render(BARS_TEMPLATE, {

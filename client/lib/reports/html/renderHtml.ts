@@ -4,6 +4,7 @@ import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
 import type { Language } from '@/lib/settings/types';
 
 import { joinParts, type PhotosSection, type Report, type ReportSection } from '../model';
+import { renderChart } from './chart';
 import { LOGO_SVG, renderBars, renderDayGrid } from './graphics';
 import { REPORT_STYLES } from './styles';
 import { renderCalendar, renderTable } from './tables';
@@ -56,7 +57,8 @@ const SECTION_TEMPLATE = `<section class="type-{{type}}{{#startsPage}} starts-pa
 </section>
 `;
 
-const STATISTICS_TEMPLATE = `<dl class="statistics">{{#statistics}}<div><dt>{{label}}</dt><dd>{{value}}</dd></div>{{/statistics}}</dl>`;
+const STATISTICS_TEMPLATE = `{{#statistics.length}}<dl class="statistics">
+{{#statistics}}<div><dt>{{label}}</dt><dd>{{value}}</dd></div>{{/statistics}}</dl>{{/statistics.length}}`;
 
 const PHOTOS_TEMPLATE = `<div class="photos">{{#photos}}<figure>
 {{#base64}}<img alt="{{title}}: {{label}}" src="data:image/jpeg;base64,{{{base64}}}">{{/base64}}
@@ -105,6 +107,8 @@ async function renderBody(
       return Mustache.render(STATISTICS_TEMPLATE, section);
     case 'table':
       return renderTable(section, () => countWork(1));
+    case 'chart':
+      return renderChart(section);
     case 'dayGrid':
       return renderDayGrid(section);
     case 'calendar':

@@ -41,9 +41,10 @@ th:first-child, td:first-child { padding-left: 0; }
 th { padding-top: 2px; font-size: 11px; font-weight: 600; color: ${colors.textSecondary}; vertical-align: bottom; }
 td { border-top: 1px solid ${colors.border}; overflow-wrap: break-word; }
 td.text { max-width: 240px; }
-td.text.detail, td.number { white-space: nowrap; }
+td.text.detail, td.date { white-space: nowrap; }
 .number { text-align: right; }
-td.number { font-weight: 500; }
+th.number { white-space: pre-line; }
+td.number { font-weight: 500; white-space: pre; }
 .note { width: 30%; padding-left: 20px; }
 td.note { white-space: pre-wrap; overflow-wrap: anywhere; color: ${colors.textSecondary}; }
 .writeIn { width: 13%; padding-left: 0; text-align: center; }
@@ -59,6 +60,7 @@ td.writeIn { height: 36px; border: 1px solid ${colors.skippedCell}; }
 .calendar span { display: block; }
 .calendar .checkbox { float: right; margin: 1px 0 0; }
 
+.chart { width: 100%; overflow: visible; font-size: 11px; }
 .day-grid { width: 100%; max-height: 168px; margin-top: 10px; }
 .bars td { padding-top: 3px; padding-bottom: 3px; border: 0; vertical-align: middle; white-space: nowrap; }
 .bars td.bar { width: 100%; }
@@ -80,6 +82,8 @@ const SCREEN_STYLES = `
   .statistics { flex-wrap: wrap; row-gap: 14px; }
   .statistics div { flex-basis: 50%; }
   .statistics div:nth-child(odd) { border-left: 0; }
+  .chart.compact { font-size: 14px; }
+  .chart.wide { font-size: 19px; }
   .photos figure { width: 50%; }
   .calendar td { height: auto; }
   .calendar span, .writeIn { display: none; }

@@ -1,0 +1,45 @@
+import { countDaysBetween } from '@/lib/dates/localDates';
+import { getLastEntryDate, getProgress, type ProgramProgress } from '@/lib/program/progress';
+import type { Program, ProgramLog } from '@/lib/program/types';
+import { computeWeightStatistics, type WeightStatistics } from '@/lib/weight/statistics';
+import type { WeightEntry } from '@/lib/weight/types';
+
+import type { ReportContext } from '../context';
+import type { FitnessRecords } from '../fitnessReport';
+import { getFitTestRows, type FitTestRow } from '../sections/fitTestChanges';
+import { getMeasurementChanges, type MeasurementChanges } from '../sections/measurementChanges';
+import { getWeightChange } from '../sections/weightChanges';
+
+export interface ProgramRecords extends FitnessRecords {
+  log: ProgramLog;
+  /** Oldest first. The first and the last are enough for the weight change. */
+  weightEntries: WeightEntry[];
+}
+
+export interface ProgramOutcome {
+  program: Program;
+  progress: ProgramProgress;
+  /** The days from the start date to the last entry, both included. Null without an entry. */
+  elapsedDayCount: number | null;
+  weightStatistics: WeightStatistics | null;
+  /** The weight change is the diary's, or the measurement days' if the diary has none. */
+  changes: MeasurementChanges;
+  tests: FitTestRow[];
+}
+
+export function getProgramOutcome(context: ReportContext, records: ProgramRecords): ProgramOutcome {
+  const { program, entries } = records.log;
+  const lastDate = getLastEntryDate(entries);
+  const weightStatistics = computeWeightStatistics(records.weightEntries, context.units);
+  const changes = getMeasurementChanges(context, records.days);
+  return {
+    program,
+    progress: getProgress(records.log),
+    // A workout can be logged before a start date that is still ahead.
+    elapsedDayCount:
+      lastDate === null ? null : Math.max(1, countDaysBetween(program.startDate, lastDate) + 1),
+    weightStatistics,
+    changes: { ...changes, weight: getWeightChange(context, weightStatistics) ?? changes.weight },
+    tests: getFitTestRows(context, records.fitTestHistory),
+  };
+}

@@ -1,0 +1,51 @@
+import { formatQuantity } from '@/lib/numbers/numberFormat';
+import { WEIGHT_SYMBOLS, type Quantity, type Units } from '@/lib/numbers/quantities';
+import type { WeightStatistics } from '@/lib/weight/statistics';
+import type { WeightEntry } from '@/lib/weight/types';
+import { createWeightSeries } from '@/lib/weight/weightSeries';
+
+import { formatLabelWithUnit, type LabeledChange, type ReportContext } from '../context';
+import type { ChartSection } from '../model';
+
+export interface WeightRecords {
+  /** Oldest first. */
+  entries: WeightEntry[];
+  /** The weigh-ins before the first date of `entries` that the trend depends on, oldest first. */
+  earlierEntries: WeightEntry[];
+}
+
+export function formatWeightWithUnit(weight: Quantity, units: Units): string {
+  return `${formatQuantity(weight)} ${WEIGHT_SYMBOLS[units]}`;
+}
+
+export function getWeightChange(
+  { t, units }: ReportContext,
+  statistics: WeightStatistics | null,
+): LabeledChange | null {
+  if (!statistics?.change) return null;
+  return {
+    label: t('measurements.fields.weight'),
+    change: statistics.change,
+    unitSymbol: WEIGHT_SYMBOLS[units],
+    firstDate: statistics.start.date,
+  };
+}
+
+export function createWeightChart(
+  { t, dates, units }: ReportContext,
+  { entries, earlierEntries }: WeightRecords,
+  { start, latest }: WeightStatistics,
+): ChartSection {
+  return {
+    type: 'chart',
+    title: formatLabelWithUnit(t('measurements.fields.weight'), WEIGHT_SYMBOLS[units]),
+    series: createWeightSeries([...earlierEntries, ...entries], units, start.date),
+    description: t('reports.weight.chartDescription', {
+      startWeight: formatWeightWithUnit(start.weight, units),
+      startDate: dates.formatFullDate(start.date),
+      latestWeight: formatWeightWithUnit(latest.weight, units),
+      latestDate: dates.formatFullDate(latest.date),
+    }),
+    formatDate: dates.formatDate,
+  };
+}

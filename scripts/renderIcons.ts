@@ -1,7 +1,6 @@
 // Renders the launcher, splash and notification images from assets/images/logo.svg in Chromium.
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { env } from 'node:process';
 
 const IMAGE_DIRECTORY = 'assets/images';
 
@@ -32,7 +31,7 @@ const VARIANTS: IconVariant[] = [
 
 async function renderIcons(): Promise<void> {
   const logo = readFileSync(`${IMAGE_DIRECTORY}/logo.svg`, 'utf8');
-  const browser = await chromium.launch({ executablePath: env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH as string | undefined });
   const page = await browser.newPage();
   for (const { fileName, size, scale, css } of VARIANTS) {
     await page.setViewportSize({ width: size, height: size });

@@ -41,6 +41,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: nodeTestPatterns,
       setupFiles: ['<rootDir>/tests/setup/hermes.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${esmPackages})/)`],

@@ -35,6 +35,7 @@ function createQueryRunner(connection: SqlConnection): QueryRunner {
       // For `get`, drizzle expects the row itself or undefined, although its type says otherwise.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -55,6 +55,8 @@ async function openNotebook(stores: Stores): Promise<StartupState> {
   } catch (error) {
     return getDatabaseFailure(error);
   }
+  // An empty database beside a quarantined one means that a recovery was interrupted.
+  if (await stores.services.sql.hasQuarantinedDatabase()) return { status: 'databaseUnreadable' };
   return loadFirstLaunchContent(stores);
 }
 

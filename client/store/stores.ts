@@ -7,6 +7,7 @@ import type { ProgramLog } from '@/lib/program/types';
 import { getDefaultSettings, resolveLanguage } from '@/lib/settings/defaults';
 import type { DeviceLocale, LanguageSetting, Settings } from '@/lib/settings/types';
 import { createI18n } from '@/locales/i18n';
+import type { NotificationPermission } from '@/services/notifications';
 import type { Services } from '@/services/types';
 
 export type StartupState =
@@ -24,6 +25,12 @@ export interface EnvironmentState {
   languageSetting: LanguageSetting;
 }
 
+/** Written by the reminder subscriber. `permission` is null while the reminder is off. */
+export interface ReminderState {
+  permission: NotificationPermission | null;
+  hasFailed: boolean;
+}
+
 /** A group of tables. A commit increments the revision of each topic that it changed. */
 export type Topic =
   'programs' | 'prompts' | 'measurements' | 'fitTests' | 'weights' | 'worksheets' | 'exports' | 'backups';
@@ -38,6 +45,7 @@ export interface Stores {
   settings: StoreApi<Settings>;
   /** The program that is not archived, if there is one. */
   program: StoreApi<{ log: ProgramLog | null }>;
+  reminder: StoreApi<ReminderState>;
   revisions: StoreApi<Record<Topic, number>>;
 }
 
@@ -64,6 +72,7 @@ export function createStores(services: Services): Stores {
     environment,
     settings: createStore(() => getDefaultSettings(deviceLocale)),
     program: createStore<{ log: ProgramLog | null }>(() => ({ log: null })),
+    reminder: createStore<ReminderState>(() => ({ permission: null, hasFailed: false })),
     revisions: createStore(() => ({
       programs: 0,
       prompts: 0,

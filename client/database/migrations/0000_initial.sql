@@ -66,8 +66,9 @@ CREATE TABLE `measurement_days` (
 	CONSTRAINT "measurement_days_note" CHECK(length("measurement_days"."note") <= 1000)
 );
 --> statement-breakpoint
-CREATE INDEX `measurement_days_date` ON `measurement_days` (`date`,`created_at`);--> statement-breakpoint
-CREATE INDEX `measurement_days_program` ON `measurement_days` (`program_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `measurement_days_date` ON `measurement_days` (`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `measurement_days_filled_fields` ON `measurement_days` ((weight is not null) * 1 + (chest is not null) * 2 + (arm is not null) * 4 + (waist is not null) * 8 + (hips is not null) * 16 + (thigh is not null) * 32,`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `measurement_days_program` ON `measurement_days` (`program_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `measurement_drafts` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`draft` text NOT NULL,

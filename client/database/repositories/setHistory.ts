@@ -41,7 +41,9 @@ async function selectRankedSets(
   const rankedRowIds = runner
     .select({ rowId: candidateRowId })
     .from(candidate)
-    .where(and(eq(candidate.exerciseId, exercises.id), isNotNull(candidate.reps), matchEarlier(scope), filter))
+    .where(
+      and(eq(candidate.exerciseId, exercises.id), isNotNull(candidate.reps), matchEarlier(scope), filter),
+    )
     .orderBy(...order)
     .limit(limit);
   const rows = await runner
@@ -49,7 +51,9 @@ async function selectRankedSets(
     .from(exercises)
     .innerJoin(setResults, inArray(sql`${setResults}.rowid`, rankedRowIds))
     .where(
-      'exerciseId' in scope ? eq(exercises.id, scope.exerciseId) : eq(exercises.workoutName, scope.workoutName),
+      'exerciseId' in scope
+        ? eq(exercises.id, scope.exerciseId)
+        : eq(exercises.workoutName, scope.workoutName),
     )
     .orderBy(desc(setResults.date), desc(setResults.createdAt), desc(sql`${setResults}.rowid`));
   return rows as CompletedSet[];

@@ -5,6 +5,7 @@ import { MAX_MEASUREMENT_NOTE_LENGTH, MAX_PHOTO_COUNT } from '@/constants/limits
 import { TAPE_FIELDS, type MeasurementDraft } from '@/lib/measurements/types';
 import { UNIT_SYSTEMS } from '@/lib/numbers/quantities';
 
+import { filledFieldMask } from '../filledFieldMask';
 import { hasMaxLength, isBetween, isOneOf, isPositiveValue } from './checks';
 import { programs } from './program';
 
@@ -26,8 +27,9 @@ export const measurementDays = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    index('measurement_days_date').on(table.date, table.createdAt),
-    index('measurement_days_program').on(table.programId, table.date, table.createdAt),
+    index('measurement_days_date').on(table.date, table.createdAt, table.id),
+    index('measurement_days_filled_fields').on(filledFieldMask, table.date, table.createdAt, table.id),
+    index('measurement_days_program').on(table.programId, table.date, table.createdAt, table.id),
     check('measurement_days_units', isOneOf(table.units, UNIT_SYSTEMS)),
     check('measurement_days_weight', isPositiveValue(table.weight)),
     ...TAPE_FIELDS.map((field) => check(`measurement_days_${field}`, isPositiveValue(table[field]))),

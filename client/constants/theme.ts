@@ -15,9 +15,13 @@ export const colors = {
   successTint: '#E6F4EB',
   danger: '#B3261E',
   dangerTint: '#FCEDEB',
+  dangerBorder: '#F3CFCA',
   highlightBorder: '#F8D9C5',
   skippedCell: '#BDB8AD',
   partialCell: '#F9B08F',
+  disabled: '#E8E3D9',
+  scrim: 'rgba(23, 25, 27, 0.4)',
+  illustration: '#C2B5A1',
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -64,3 +68,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radii = { card: 20, input: 12, pill: 999 } as const;
 
 export const minHeights = { button: 52, input: 48, touchTarget: 44 } as const;
+
+export const shadows = {
+  card: '0 1px 3px rgba(23, 25, 27, 0.04)',
+  floating: '0 6px 24px rgba(23, 25, 27, 0.16)',
+} as const;

@@ -49,7 +49,18 @@ function getExerciseRows(worksheet: Worksheet, exercise: Exercise, exerciseNumbe
     const isPersonalBest = isCompletedSet(result) && best !== null && isBetterSet(result, best);
     if (isCompletedSet(result)) precedingSets.push(result);
     const id = `${exercise.id}/${setIndex}`;
-    return { id, exercise, exerciseNumber, setIndex, setCount, result, lastTime, prefill, best, isPersonalBest };
+    return {
+      id,
+      exercise,
+      exerciseNumber,
+      setIndex,
+      setCount,
+      result,
+      lastTime,
+      prefill,
+      best,
+      isPersonalBest,
+    };
   });
 }
 

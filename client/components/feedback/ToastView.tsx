@@ -1,0 +1,85 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, minHeights, shadows, spacing } from '@/constants/theme';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { useAnnouncement } from '../useAnnouncement';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+/** Clears the tab bar and a one-button footer. */
+const BOTTOM_CLEARANCE = 84;
+
+interface ToastViewProps {
+  toast: Toast;
+  onHide: () => void;
+}
+
+export function ToastView({ toast, onHide }: ToastViewProps): ReactElement {
+  const { message, tone = 'success', action } = toast;
+  const { bottom } = useSafeAreaInsets();
+  const isError = tone === 'error';
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(onHide, isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, isError, onHide]);
+
+  return (
+    <KeyboardStickyView
+      // With the keyboard open, the footer also holds Next and Done.
+      offset={{ opened: bottom - minHeights.touchTarget }}
+      style={[styles.position, { bottom: bottom + BOTTOM_CLEARANCE }]}
+    >
+      <View role="alert" aria-live="polite" style={[styles.toast, !action && styles.transparentToTouch]}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          size={20}
+          color={isError ? 'danger' : 'success'}
+        />
+        <AppText style={styles.message}>{message}</AppText>
+        {action && (
+          <Button
+            variant="link"
+            size="small"
+            label={action.label}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: 16,
+    boxShadow: shadows.floating,
+  },
+  transparentToTouch: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

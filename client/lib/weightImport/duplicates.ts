@@ -5,7 +5,7 @@ import type { WeightEntry } from '@/lib/weight/types';
 import { forEachInBatches } from './batches';
 import type { ResolvedRow } from './types';
 
-export type StoredWeight = Pick<WeightEntry, 'recordedAt' | 'weight' | 'units'>;
+type StoredWeight = Pick<WeightEntry, 'recordedAt' | 'weight' | 'units'>;
 
 export interface PartitionedRows {
   newRows: ResolvedRow[];

@@ -27,9 +27,9 @@ export interface Heading {
  * excludes a column: "goal weight", "weight trend" and "peso ideal" are not the weight.
  */
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
-  ['date', /^(date|date ?time|time ?stamp|fecha|fecha hora|dia hora|marca temporal)$/],
+  ['date', /^((start )?date|date ?time|time ?stamp|fecha|fecha hora|dia hora|marca temporal)$/],
   ['day', /^(day|dia)$/],
-  ['time', /^(time|time day|hour|hora|tiempo)$/],
+  ['time', /^((start )?time|time day|hour|hora|tiempo)$/],
   ['weight', /^((body ?)?weight|(weight )?body mass|wt|weigh|peso( corporal)?|masa corporal|pesaje)$/],
   ['unit', /^((weight )?units?|unidad(es)?( peso| medida)?)$/],
   ['note', /^(notes?|comments?|remarks?|memo|notas?|comentarios?|observacion(es)?)$/],
@@ -49,7 +49,7 @@ const STANDALONE_ROLES = new Map<string, ColumnRole>([
 
 const FILLER_WORDS = new Set(
   [
-    'of in at and my the measurement measured recorded entry log start local current actual daily morning scale',
+    'of in at and my the measurement measured recorded entry log local current actual daily morning scale',
     'de del la en y mi medicion registro registrado diario ayunas bascula',
     'd dd m mm yy yyyy aa aaaa h hh ss',
   ].flatMap((words) => words.split(' ')),

@@ -6,7 +6,7 @@ import type { ProgressListener, Refusal, Refused, WeightFile } from './types';
 
 export type ParseResult = { status: 'parsed'; file: WeightFile } | Refused;
 
-function refuseFile(refusal: Refusal): Refused {
+export function refuseFile(refusal: Refusal): Refused {
   return { status: 'refused', refusal };
 }
 

@@ -110,7 +110,9 @@ describe('importWeights', () => {
   it('stores nothing when any write fails', async () => {
     const file = await parseCsv(createHourlyCsv(450));
 
-    const { attempts } = await failEachWrite({ action: ({ stores }) => importWeights(stores, file, NO_ANSWERS) });
+    const { attempts } = await failEachWrite({
+      action: ({ stores }) => importWeights(stores, file, NO_ANSWERS),
+    });
 
     expect(new Set(attempts.map(({ outcome }) => outcome))).toEqual(new Set(['before']));
   });

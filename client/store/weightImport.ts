@@ -32,7 +32,10 @@ export interface ImportPreview extends PartitionedRows {
 }
 
 /** Reads one byte past the limit at most, because a provider may not have reported the size. */
-async function readDocumentBytes({ services: { files } }: Stores, document: PickedDocument): Promise<Uint8Array> {
+async function readDocumentBytes(
+  { services: { files } }: Stores,
+  document: PickedDocument,
+): Promise<Uint8Array> {
   try {
     await document.copyTo(STAGED_FILE);
     const reader = await files.openReader(STAGED_FILE);

@@ -10,13 +10,19 @@ async function findDuplicateLines(lines, storedEntries = [storedEntry]) {
 }
 
 describe('partitionDuplicates', () => {
-  it.each(['180.4 lb', '81.8 kg', '81.83 kg', '82 kg'])('matches %s with a stored 180.4 lb', async (weight) => {
-    expect(await findDuplicateLines([`2026-01-05 07:05,${weight}`])).toEqual([2]);
-  });
+  it.each(['180.4 lb', '81.8 kg', '81.83 kg', '82 kg'])(
+    'matches %s with a stored 180.4 lb',
+    async (weight) => {
+      expect(await findDuplicateLines([`2026-01-05 07:05,${weight}`])).toEqual([2]);
+    },
+  );
 
-  it.each(['180.5 lb', '81.84 kg', '180.4 kg'])('does not match %s with a stored 180.4 lb', async (weight) => {
-    expect(await findDuplicateLines([`2026-01-05 07:05,${weight}`])).toEqual([]);
-  });
+  it.each(['180.5 lb', '81.84 kg', '180.4 kg'])(
+    'does not match %s with a stored 180.4 lb',
+    async (weight) => {
+      expect(await findDuplicateLines([`2026-01-05 07:05,${weight}`])).toEqual([]);
+    },
+  );
 
   it('does not match the same weight a minute later', async () => {
     expect(await findDuplicateLines(['2026-01-05 07:06,180.4 lb'])).toEqual([]);

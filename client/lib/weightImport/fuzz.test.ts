@@ -38,7 +38,10 @@ async function expectRefusalOrStorableRows(bytes) {
 
 describe('fuzzing the CSV reader', () => {
   it('gives a refusal or storable rows for arbitrary bytes', async () => {
-    await fc.assert(fc.asyncProperty(fc.uint8Array({ maxLength: 200 }), expectRefusalOrStorableRows), OPTIONS);
+    await fc.assert(
+      fc.asyncProperty(fc.uint8Array({ maxLength: 200 }), expectRefusalOrStorableRows),
+      OPTIONS,
+    );
   });
 
   it('gives a refusal or storable rows for a mutated sample', async () => {
@@ -51,7 +54,9 @@ describe('fuzzing the CSV reader', () => {
 
   it('gives a refusal or storable rows for arbitrary text below a valid header', async () => {
     const file = fc
-      .array(fc.oneof(fragment, fc.constantFrom('\n2026-01-05,', '\n5/1/26 7:05,', '80.5')), { maxLength: 40 })
+      .array(fc.oneof(fragment, fc.constantFrom('\n2026-01-05,', '\n5/1/26 7:05,', '80.5')), {
+        maxLength: 40,
+      })
       .map((fragments) => new TextEncoder().encode(`Date,Weight,Note\n${fragments.join('')}`));
 
     await fc.assert(fc.asyncProperty(file, expectRefusalOrStorableRows), OPTIONS);

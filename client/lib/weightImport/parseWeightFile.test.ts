@@ -2,7 +2,9 @@ import { resolveCsv } from '../../../tests/support/weightCsv';
 import { parseWeightFile } from './parseWeightFile';
 
 async function readRefusal(content) {
-  const result = await parseWeightFile(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  const result = await parseWeightFile(
+    typeof content === 'string' ? new TextEncoder().encode(content) : content,
+  );
   return result.refusal;
 }
 
@@ -33,7 +35,9 @@ describe('a file as people save it', () => {
   });
 
   it('takes the unit in a cell over the unit in the header', async () => {
-    expect(await readWeights('Date,Weight (kg)\n2026-01-05,150 lb')).toEqual(['2026-01-05T12:00 150 imperial']);
+    expect(await readWeights('Date,Weight (kg)\n2026-01-05,150 lb')).toEqual([
+      '2026-01-05T12:00 150 imperial',
+    ]);
   });
 
   it('follows the columns of a second header', async () => {
@@ -108,7 +112,10 @@ describe('notes', () => {
   });
 
   it('shortens and flags a note of 301 characters', async () => {
-    expect(await readNote('a'.repeat(301))).toMatchObject({ note: `${'a'.repeat(299)}…`, isNoteShortened: true });
+    expect(await readNote('a'.repeat(301))).toMatchObject({
+      note: `${'a'.repeat(299)}…`,
+      isNoteShortened: true,
+    });
   });
 
   it('does not split an emoji when it shortens a note', async () => {
@@ -153,7 +160,9 @@ describe('refusals', () => {
   });
 
   it('refuses 100,001 rows', async () => {
-    expect(await readRefusal(`Date,kg\n${'2026-01-05,68\n'.repeat(100_001)}`)).toEqual({ reason: 'tooManyRows' });
+    expect(await readRefusal(`Date,kg\n${'2026-01-05,68\n'.repeat(100_001)}`)).toEqual({
+      reason: 'tooManyRows',
+    });
   });
 
   it('reads all of 100,000 rows', async () => {

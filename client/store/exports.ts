@@ -5,11 +5,17 @@ import {
 } from '@/database/repositories/exportRecords';
 import { getUnusedBaseName } from '@/lib/files/fileNames';
 import { renderCsv } from '@/lib/reports/csv';
-import { getExportBaseName, STORED_FORMATS, type ReportFormat } from '@/lib/reports/exportFiles';
+import {
+  getExportBaseName,
+  getStoredFileNames,
+  STORED_FORMATS,
+  type ReportFormat,
+} from '@/lib/reports/exportFiles';
 import type { Report } from '@/lib/reports/model';
 import type { ExportRecord } from '@/lib/reports/types';
 import type { FileLocation } from '@/services/files';
 
+import { discardFiles } from './backupFiles';
 import { createRecordIdentity, getToday } from './environment';
 import { renderReportHtml, type RenderOptions } from './reportRendering';
 import { commitChange } from './revisions';
@@ -30,11 +36,8 @@ export function getExportFiles({ baseName, summary }: ExportRecord): ReportFiles
   return { directory: 'exports', baseName, summary };
 }
 
-/** Attempts every deletion and never rejects, so that it cannot replace the error that led to it. */
-async function discardFiles(stores: Stores, reportFiles: ReportFiles): Promise<void> {
-  await Promise.allSettled(
-    STORED_FORMATS.map((format) => stores.services.files.deleteFile(getReportFile(reportFiles, format))),
-  );
+function discardReportFiles(stores: Stores, { directory, baseName }: ReportFiles): Promise<void> {
+  return discardFiles(stores, directory, getStoredFileNames(baseName));
 }
 
 async function writeTemporaryFiles(
@@ -51,7 +54,7 @@ async function writeTemporaryFiles(
     await files.writeFile(getReportFile(reportFiles, 'csv'), renderCsv(report.getCsvRows()));
     return reportFiles;
   } catch (error) {
-    await discardFiles(stores, reportFiles);
+    await discardReportFiles(stores, reportFiles);
     throw error;
   }
 }
@@ -73,7 +76,7 @@ export function loadExports(stores: Stores): Promise<ExportRecord[]> {
 async function findUnusedExportName(stores: Stores, report: Report): Promise<string> {
   const fileNames = await stores.services.files.listFileNames('exports');
   // A record whose files are gone still holds its name.
-  const recordedNames = (await loadExports(stores)).map(({ baseName }) => `${baseName}.html`);
+  const recordedNames = (await loadExports(stores)).flatMap(({ baseName }) => getStoredFileNames(baseName));
   const baseName = getExportBaseName(report.kind, getToday(stores));
   return getUnusedBaseName(baseName, STORED_FORMATS, [...fileNames, ...recordedNames]);
 }
@@ -87,7 +90,7 @@ export async function exportReport(
   const { files } = stores.services;
   const identity = createRecordIdentity(stores);
   const temporaryFiles = await writeTemporaryFiles(stores, report, identity.id, options);
-  const movedFiles: FileLocation[] = [];
+  const movedFileNames: string[] = [];
   try {
     const baseName = await findUnusedExportName(stores, report);
     const record: ExportRecord = { ...identity, kind: report.kind, baseName, summary: report.summary };
@@ -95,18 +98,18 @@ export async function exportReport(
     for (const format of STORED_FORMATS) {
       const target = getReportFile(exportFiles, format);
       await files.moveFile(getReportFile(temporaryFiles, format), target);
-      movedFiles.push(target);
+      movedFileNames.push(target.fileName);
     }
     await commitChange(stores, ['exports'], (runner) => insertExportRecord(runner, record));
     return exportFiles;
   } catch (error) {
-    await Promise.allSettled(movedFiles.map((file) => files.deleteFile(file)));
-    await discardFiles(stores, temporaryFiles);
+    await discardFiles(stores, 'exports', movedFileNames);
+    await discardReportFiles(stores, temporaryFiles);
     throw error;
   }
 }
 
 export async function deleteExport(stores: Stores, record: ExportRecord): Promise<void> {
   await commitChange(stores, ['exports'], (runner) => deleteExportRecord(runner, record.id));
-  await discardFiles(stores, getExportFiles(record));
+  await discardReportFiles(stores, getExportFiles(record));
 }

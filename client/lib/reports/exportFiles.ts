@@ -15,6 +15,14 @@ export function getExportBaseName(kind: ExportKind, today: LocalDate): string {
   return kind === 'worksheet' ? `worksheet-${today}` : `${kind}-report-${today}`;
 }
 
+export function getStoredFileNames(baseName: string): string[] {
+  return STORED_FORMATS.map((format) => `${baseName}.${format}`);
+}
+
+export function isReportFileName(fileName: string): boolean {
+  return Object.keys(MIME_TYPES).some((format) => fileName.endsWith(`.${format}`));
+}
+
 export function getPaperSize(regionCode: string | null): 'letter' | 'a4' {
   return regionCode !== null && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
 }

@@ -1,0 +1,83 @@
+import { Oswald_600SemiBold } from '@expo-google-fonts/oswald/600SemiBold';
+import { useState, type ReactElement } from 'react';
+
+import { Button, ButtonRow } from '@/components/Button';
+import { useUi } from '@/components/UiContext';
+import { useAction } from '@/hooks/useAction';
+import { useLocalization, useStores } from '@/hooks/useStores';
+import { getStoredFileNames } from '@/lib/reports/exportFiles';
+import type { Report } from '@/lib/reports/model';
+import { exportReport, prepareSharedFiles } from '@/store/exports';
+import type { RenderOptions } from '@/store/reportRendering';
+import { printReport } from '@/store/reportSharing';
+
+import { useIsProlonged } from './useIsProlonged';
+import { useShareMenu } from './useShareMenu';
+import { WorkProgress } from './WorkProgress';
+
+interface ReportActionsProps {
+  getReport: () => Report | Promise<Report>;
+  isDisabled?: boolean;
+}
+
+/** Export, Print and Share for any report, to be placed in a screen's footer. */
+export function ReportActions({ getReport, isDisabled = false }: ReportActionsProps): ReactElement {
+  const stores = useStores();
+  const { t } = useLocalization();
+  const { haptics } = useUi();
+  const { runAction, isRunning } = useAction();
+  const showShareMenu = useShareMenu(runAction);
+  const showsProgress = useIsProlonged(isRunning);
+  const [fraction, setFraction] = useState<number | null>(null);
+  const options: RenderOptions = { headingFontAsset: Oswald_600SemiBold, onProgress: setFraction };
+
+  function runWithReport(work: (report: Report) => Promise<void>): void {
+    runAction(async () => work(await getReport()).finally(() => setFraction(null)));
+  }
+
+  async function exportAndOfferSharing(report: Report): Promise<void> {
+    const files = await exportReport(stores, report, options);
+    haptics.playSuccess();
+    const subtitle = getStoredFileNames(files.baseName).join('\n');
+    showShareMenu({ title: t('reports.actions.exported'), subtitle, files });
+  }
+
+  async function offerSharing(report: Report): Promise<void> {
+    const files = await prepareSharedFiles(stores, report, options);
+    showShareMenu({ title: report.title, subtitle: report.summary, files });
+  }
+
+  return (
+    <>
+      {showsProgress && <WorkProgress fraction={fraction} />}
+      <ButtonRow>
+        <Button
+          grows
+          size="small"
+          icon="download"
+          label={t('reports.actions.export')}
+          isDisabled={isDisabled || showsProgress}
+          onPress={() => runWithReport(exportAndOfferSharing)}
+        />
+        <Button
+          grows
+          size="small"
+          variant="secondary"
+          icon="printer"
+          label={t('reports.actions.print')}
+          isDisabled={isDisabled || showsProgress}
+          onPress={() => runWithReport((report) => printReport(stores, report, options))}
+        />
+        <Button
+          grows
+          size="small"
+          variant="secondary"
+          icon="share"
+          label={t('reports.actions.share')}
+          isDisabled={isDisabled || showsProgress}
+          onPress={() => runWithReport(offerSharing)}
+        />
+      </ButtonRow>
+    </>
+  );
+}

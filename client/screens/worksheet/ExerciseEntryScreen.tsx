@@ -1,0 +1,3 @@
+export function ExerciseEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorksheetPrintScreen(): null {
+  return null;
+}

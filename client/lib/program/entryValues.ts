@@ -7,9 +7,10 @@ import { REST, REST_OR_DYNAMIX } from './workoutCatalog';
 /** The fields of an entry that the user sets. */
 export type EntryValues = Omit<WorkoutEntry, 'id' | keyof WorkoutKey>;
 
-/** AM for the first workout of a two-workout day and PM for the second. Other days have no session. */
-export function getDefaultSession(day: DayProgress, workoutIndex: number): Session | null {
-  return day.workouts.length > 1 ? (SESSIONS[workoutIndex] ?? null) : null;
+/** The logged session, or by default AM then PM on a two-workout day. Other days have no session. */
+export function getSession(day: DayProgress, { key, entry }: ScheduledWorkout): Session | null {
+  if (entry && !entry.isBackfilled) return entry.session;
+  return day.workouts.length > 1 ? (SESSIONS[key.workoutIndex] ?? null) : null;
 }
 
 export function getDefaultValues(
@@ -24,7 +25,7 @@ export function getDefaultValues(
     performedTime: getTimePart(now),
     intensity: 'normal',
     difficulty: null,
-    session: getDefaultSession(day, workout.key.workoutIndex),
+    session: getSession(day, workout),
     note: '',
     isBackfilled: false,
   };

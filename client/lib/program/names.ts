@@ -1,5 +1,6 @@
 import type { Translate } from '@/lib/settings/types';
 
+import type { ProgramProgress } from './progress';
 import type { Program, ScheduleId } from './types';
 import { FIT_TEST, REST, REST_OR_DYNAMIX } from './workoutCatalog';
 
@@ -31,4 +32,20 @@ export function formatWorkoutName(workoutName: string, t: Translate): string {
     default:
       return workoutName;
   }
+}
+
+/** "31 of 90 days done · 1 skipped" */
+export function formatDaysDone(
+  { days, doneDayCount, skippedDayCount }: ProgramProgress,
+  t: Translate,
+): string {
+  const doneText = t('program.daysDone', { doneDayCount, dayCount: days.length });
+  return skippedDayCount === 0
+    ? doneText
+    : `${doneText} · ${t('program.daysSkipped', { count: skippedDayCount })}`;
+}
+
+/** Joins the details that are present with middle dots. */
+export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
 }

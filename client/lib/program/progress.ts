@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/lib/dates/localDates';
+import type { DateRange, LocalDate } from '@/lib/dates/localDates';
 
 import type { ProgramLog, ProgramStatus, WorkoutEntry, WorkoutKey } from './types';
 import { isRest } from './workoutCatalog';
@@ -88,4 +88,13 @@ export function getProgress(log: ProgramLog): ProgramProgress {
 /** The status of a program that is not archived. */
 export function deriveStatus(log: ProgramLog): Exclude<ProgramStatus, 'archived'> {
   return getProgress(log).nextDay === null ? 'completed' : 'active';
+}
+
+/** From the start date, or an entry that precedes it, to the last entry. */
+export function getLoggedRange({ program, entries }: ProgramLog): DateRange {
+  const [firstDate = program.startDate] = entries.map(({ performedDate }) => performedDate).sort();
+  return {
+    from: firstDate < program.startDate ? firstDate : program.startDate,
+    to: getLastEntryDate(entries) ?? program.startDate,
+  };
 }

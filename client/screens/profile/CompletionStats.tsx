@@ -1,0 +1,3 @@
+export function CompletionStats(_props: { workoutCount: number }): null {
+  return null;
+}

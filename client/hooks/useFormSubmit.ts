@@ -17,7 +17,7 @@ interface FormSubmit {
 }
 
 /** Also asks before Close, a swipe or Android Back discards a form while `isDirty`. */
-export function useFormSubmit(isDirty: boolean): FormSubmit {
+export function useFormSubmit(isDirty: boolean, onDiscard?: () => void): FormSubmit {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation, showToast } = useFeedback();
@@ -33,7 +33,11 @@ export function useFormSubmit(isDirty: boolean): FormSubmit {
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    }).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 
   // Leaving must follow the render that turned `usePreventRemove` off.

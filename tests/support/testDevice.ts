@@ -1,5 +1,6 @@
 import { createFakeServices, type FakeDevice, type FakeOptions } from '../../dev/fakes/createFakeServices';
-import { seedScenario, type ScenarioName } from '../../dev/scenarios';
+import type { ScenarioName } from '../../dev/scenarios/scenarios';
+import { seedScenario } from '../../dev/scenarios/seedScenario';
 
 export interface TestOptions extends FakeOptions {
   /** Defaults to `day-1`. Null is a first launch, with the agreement not yet accepted. */

@@ -1,0 +1,55 @@
+import { test, type Page } from '@playwright/test';
+
+import { PHONE_SIZE, SMALL_PHONE_SIZE, waitUntilStable } from './support/preview';
+import { loadScreenStates, openScreenState } from './support/screenState';
+
+const MAX_TALL_HEIGHT = 4000;
+const LARGE_TEXT_SCALE = 2;
+
+/** Runs in the page. The browser's `fontScale` is always 1, so this scales the text, but not the icons. */
+function scaleText(scale: number): void {
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => !/feather/i.test(fontFamily));
+  for (const { element, fontSize, lineHeight } of texts) {
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
+
+/** Runs in the page. Returns the most that any vertical scroll view hides. */
+function getHiddenHeight(): number {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+  );
+  return Math.max(0, ...scrollViews.map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight));
+}
+
+async function captureAtSize(page: Page, size: typeof PHONE_SIZE, filePath: string): Promise<void> {
+  await page.setViewportSize(size);
+  await waitUntilStable(page);
+  await page.screenshot({ path: filePath });
+}
+
+for (const state of loadScreenStates()) {
+  for (const language of ['en', 'es'] as const) {
+    test(`${state.name} ${language}`, async ({ page }) => {
+      const prefix = `screenshots/${state.name}.${language}`;
+      await openScreenState(page, state, language);
+
+      await page.screenshot({ path: `${prefix}.390.png` });
+      await captureAtSize(page, SMALL_PHONE_SIZE, `${prefix}.320.png`);
+
+      await page.setViewportSize(PHONE_SIZE);
+      await waitUntilStable(page);
+      const height = Math.min(PHONE_SIZE.height + (await page.evaluate(getHiddenHeight)), MAX_TALL_HEIGHT);
+      await captureAtSize(page, { ...PHONE_SIZE, height }, `${prefix}.tall.png`);
+
+      await page.evaluate(scaleText, LARGE_TEXT_SCALE);
+      await captureAtSize(page, PHONE_SIZE, `${prefix}.large-text.png`);
+    });
+  }
+}

@@ -18,6 +18,8 @@ server.stdout.on('data', (chunk: Buffer) => {
 
 server.on('close', (exitCode, signal) => {
   if (signal) return;
-  console.error(`${output}\nThe preview server on port ${PORT} exited with code ${exitCode}. PREVIEW_PORT sets another port.`);
+  console.error(
+    `${output}\nThe preview server on port ${PORT} exited with code ${exitCode}. PREVIEW_PORT sets another port.`,
+  );
   process.exitCode = 1;
 });

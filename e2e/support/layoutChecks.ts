@@ -57,7 +57,13 @@ export function findTextProblems(): TextProblem[] {
 
 export function findSmallTouchTargets(minSize: number): string[] {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem', 'slider'];
-  const selector = ['button', 'a[href]', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
+  const selector = [
+    'button',
+    'a[href]',
+    'input',
+    'textarea',
+    ...roles.map((role) => `[role=${role}]`),
+  ].join();
 
   return [...document.querySelectorAll(selector)]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [inert]'))

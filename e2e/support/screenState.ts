@@ -25,7 +25,7 @@ const STATES_DIRECTORY = path.join(__dirname, '../states');
 
 /** The `states` export of every file in e2e/states/, each name prefixed with its file's. */
 export function loadScreenStates(): ScreenState[] {
-  const fileNames = readdirSync(STATES_DIRECTORY).filter((fileName) => fileName.endsWith(".ts"));
+  const fileNames = readdirSync(STATES_DIRECTORY).filter((fileName) => fileName.endsWith('.ts'));
   return fileNames.flatMap((fileName) => {
     // Playwright collects tests synchronously, which rules out import().
     // eslint-disable-next-line @typescript-eslint/no-require-imports

@@ -7,7 +7,7 @@ const EXPORT_PORT = 8083;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const candidatePaths = (process.env.PATH ?? '')
+  const candidatePaths = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath =

@@ -2,7 +2,7 @@
 // without it, and prints only the address, the errors and an unexpected exit.
 import { spawn } from 'node:child_process';
 
-const PORT = process.env.PREVIEW_PORT ?? '8082';
+const PORT = String(process.env.PREVIEW_PORT ?? 8082);
 
 const server = spawn(
   process.execPath,

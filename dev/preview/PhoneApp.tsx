@@ -45,7 +45,12 @@ export function PhoneApp(): ReactNode {
     });
   }, []);
 
-  if (failure) return <p role="alert">The preview failed to start. {failure}</p>;
+  if (failure)
+    return (
+      <p role="alert" style={{ margin: 48, fontFamily: 'system-ui' }}>
+        The preview failed to start. {failure}
+      </p>
+    );
   if (!launch) return null;
   return (
     <>

@@ -6,18 +6,42 @@ import {
 } from '@/database/repositories/measurementDays';
 import { deleteMeasurementDraft } from '@/database/repositories/measurementDrafts';
 import type { LocalDate } from '@/lib/dates/localDates';
-import type { MeasurementDay, MeasurementDayValues } from '@/lib/measurements/types';
+import { createEmptyDraft, toDraft } from '@/lib/measurements/draft';
+import type { MeasurementDay, MeasurementDayValues, MeasurementDraft } from '@/lib/measurements/types';
+import { roundQuantity } from '@/lib/numbers/numberFormat';
+import { toInputText } from '@/lib/numbers/numberInput';
+import type { Units } from '@/lib/numbers/quantities';
+import { getEntryWeight } from '@/lib/weight/trend';
 
-import { createRecordIdentity } from './environment';
+import { createRecordIdentity, getToday } from './environment';
 import { deletePhotoFiles } from './photos';
 import { getCurrentProgramId } from './programs';
 import { commitChange } from './revisions';
 import type { Stores } from './stores';
+import { loadWeightOnDate } from './weights';
 
 // In this module, `addedFileNames` are the photo files that the open form has written.
 
-export function loadMeasurementDay(stores: Stores, id: string): Promise<MeasurementDay | null> {
-  return stores.database.read((runner) => selectMeasurementDay(runner, id));
+export interface MeasurementFormData {
+  /** Null for a new day. */
+  existing: MeasurementDay | null;
+  initialDraft: MeasurementDraft;
+}
+
+/** The diary's weight on `date` as form text in `units`, or an empty string if it has none. */
+export async function loadDiaryWeightText(stores: Stores, date: LocalDate, units: Units): Promise<string> {
+  const entry = await loadWeightOnDate(stores, date);
+  return toInputText(entry && roundQuantity(getEntryWeight(entry, units)));
+}
+
+/** With a null `id`, the form of a new day, dated today and with the diary's weight. */
+export async function loadMeasurementForm(stores: Stores, id: string | null): Promise<MeasurementFormData> {
+  const existing =
+    id === null ? null : await stores.database.read((runner) => selectMeasurementDay(runner, id));
+  if (existing) return { existing, initialDraft: toDraft(existing) };
+  const draft = createEmptyDraft(getToday(stores), stores.settings.getState().units);
+  const weight = await loadDiaryWeightText(stores, draft.date, draft.units);
+  return { existing, initialDraft: { ...draft, texts: { ...draft.texts, weight } } };
 }
 
 /** The days that hold each field's last value before `existing`, or a new day, if dated `date`. */

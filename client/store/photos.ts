@@ -3,6 +3,7 @@ import { selectMeasurementDraft, upsertMeasurementDraft } from '@/database/repos
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { getPhotoTargetSize } from '@/lib/measurements/photoSize';
 import type { MeasurementDraft } from '@/lib/measurements/types';
+import type { FileLocation } from '@/services/files';
 
 import type { Stores } from './stores';
 
@@ -16,6 +17,8 @@ export interface RecoveredDraft {
   /** True if the interrupted capture failed, or its photo could not be imported. */
   hasCaptureFailed: boolean;
 }
+
+const COMPARISON_FILE: FileLocation = { directory: 'temporary', fileName: 'roundbook-comparison.jpg' };
 
 export function getPhotoUri({ services }: Stores, fileName: string): string {
   return services.files.getUri({ directory: 'photos', fileName });
@@ -79,6 +82,12 @@ export async function addPhotos(
   return { status: 'added', fileNames: await importPhotos(stores, draft, result.uris) };
 }
 
+/** Shares an image of the mounted `view`. The receiving app may read it later, so it stays until the next launch. */
+export async function shareComparison({ services }: Stores, view: object): Promise<void> {
+  await services.viewCapture.captureView(view, COMPARISON_FILE);
+  await services.sharing.shareFile(COMPARISON_FILE, { mimeType: 'image/jpeg' });
+}
+
 async function recoverDraft(stores: Stores): Promise<RecoveredDraft | null> {
   const { photoPicker } = stores.services;
   const draft = await stores.database.read(selectMeasurementDraft);
@@ -112,7 +121,7 @@ async function deleteOrphans(stores: Stores, candidateFileNames: readonly string
 
 /**
  * Runs at launch. Passes a form that the last launch left open to `onDraftRecovered`, then deletes
- * the photo files that no record or draft names.
+ * the photo files that no record or draft names, and the last shared comparison.
  */
 export async function recoverPhotos(
   stores: Stores,
@@ -123,4 +132,5 @@ export async function recoverPhotos(
   const recovered = await recoverDraft(stores);
   if (recovered) onDraftRecovered(recovered);
   await deleteOrphans(stores, candidateFileNames);
+  await stores.services.files.deleteFile(COMPARISON_FILE);
 }

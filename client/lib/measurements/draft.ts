@@ -32,6 +32,14 @@ export function toDraft(day: MeasurementDay): MeasurementDraft {
   };
 }
 
+export function replaceText(
+  draft: MeasurementDraft,
+  field: MeasurementField,
+  text: string,
+): MeasurementDraft {
+  return { ...draft, texts: { ...draft.texts, [field]: text } };
+}
+
 /** A field with invalid text has no value. */
 export function parseDraft({
   date,

@@ -1,5 +1,4 @@
-import { useCallback, useRef, type ReactElement } from 'react';
-import { Controller, type UseFormReturn } from 'react-hook-form';
+import { useCallback, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 
 import { Card } from '@/components/Card';
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
@@ -10,6 +9,7 @@ import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useStores } from '@/hooks/useStores';
 import type { LocalDate } from '@/lib/dates/localDates';
 import { getReadings } from '@/lib/measurements/changes';
+import { replaceText } from '@/lib/measurements/draft';
 import { getUnitSymbol } from '@/lib/measurements/totals';
 import type { MeasurementDraft, MeasurementField } from '@/lib/measurements/types';
 import { formatQuantity } from '@/lib/numbers/numberFormat';
@@ -17,13 +17,13 @@ import { loadDiaryWeightText, loadPrecedingDays, type MeasurementFormData } from
 import type { Stores } from '@/store/stores';
 
 interface MeasurementFieldsProps extends MeasurementFormData {
-  form: UseFormReturn<MeasurementDraft>;
   draft: MeasurementDraft;
+  setDraft: Dispatch<SetStateAction<MeasurementDraft>>;
 }
 
 export function MeasurementFields({
-  form,
   draft,
+  setDraft,
   existing,
   initialDraft,
 }: MeasurementFieldsProps): ReactElement {
@@ -31,7 +31,7 @@ export function MeasurementFields({
   const stores = useStores();
   const { showError } = useFeedback();
   const { date, units } = draft;
-  const diaryWeightText = useRef(initialDraft.texts.weight);
+  const [diaryWeightText, setDiaryWeightText] = useState(initialDraft.texts.weight);
   const precedingDays = useQuery(
     [],
     useCallback((current: Stores) => loadPrecedingDays(current, existing, date), [existing, date]),
@@ -40,35 +40,28 @@ export function MeasurementFields({
   /** Replaces the weight with the diary's for `nextDate`, unless the user has changed it. */
   async function prefillWeight(nextDate: LocalDate): Promise<void> {
     const text = await loadDiaryWeightText(stores, nextDate, units);
-    if (form.getValues('texts.weight') !== diaryWeightText.current) return;
-    diaryWeightText.current = text;
-    form.setValue('texts.weight', text, { shouldDirty: true });
+    setDraft((current) =>
+      current.texts.weight === diaryWeightText ? replaceText(current, 'weight', text) : current,
+    );
+    setDiaryWeightText(text);
   }
 
   function changeDate(nextDate: LocalDate): void {
-    form.setValue('date', nextDate, { shouldDirty: true });
+    setDraft((current) => ({ ...current, date: nextDate }));
     if (!existing) prefillWeight(nextDate).catch(showError);
   }
 
   function renderField(name: MeasurementField): ReactElement {
     const previous = precedingDays.status === 'ready' && getReadings(precedingDays.data, name, units).at(-1);
     return (
-      <Controller
-        control={form.control}
-        name={`texts.${name}`}
-        render={({ field }) => (
-          <NumberField
-            label={t(`measurements.fields.${name}`)}
-            unit={getUnitSymbol(name, units)}
-            placeholder={
-              previous
-                ? t('measurements.previousValue', { value: formatQuantity(previous.quantity) })
-                : undefined
-            }
-            value={field.value}
-            onChangeText={field.onChange}
-          />
-        )}
+      <NumberField
+        label={t(`measurements.fields.${name}`)}
+        unit={getUnitSymbol(name, units)}
+        placeholder={
+          previous ? t('measurements.previousValue', { value: formatQuantity(previous.quantity) }) : undefined
+        }
+        value={draft.texts[name]}
+        onChangeText={(text) => setDraft((current) => replaceText(current, name, text))}
       />
     );
   }

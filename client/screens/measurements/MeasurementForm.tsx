@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
@@ -30,15 +29,10 @@ export function MeasurementForm({
   const { t } = useLocalization();
   const stores = useStores();
   const { askConfirmation } = useFeedback();
-  const form = useForm({ defaultValues: recoveredDraft ?? initialDraft });
-  const draft = useWatch({ control: form.control, compute: (values: MeasurementDraft) => values });
-  const { field: note } = useController({ control: form.control, name: 'note' });
-  const photos = useDraftPhotos(form, existing);
-  const hasUnsavedChanges =
-    form.formState.isDirty ||
-    recoveredDraft !== undefined ||
-    photos.isAdding ||
-    photos.addedFileNames.length > 0;
+  const [draft, setDraft] = useState(recoveredDraft ?? initialDraft);
+  const photos = useDraftPhotos(draft, setDraft, existing);
+  const isEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const hasUnsavedChanges = isEdited || photos.isAdding || photos.addedFileNames.length > 0;
   const { submitForm, isSubmitting } = useFormSubmit(hasUnsavedChanges, photos.discardAddedPhotos);
 
   function saveDay(): void {
@@ -75,7 +69,7 @@ export function MeasurementForm({
       }
       footer={<MeasurementFooter draft={draft} isBusy={isSubmitting || photos.isAdding} onSave={saveDay} />}
     >
-      <MeasurementFields form={form} draft={draft} existing={existing} initialDraft={initialDraft} />
+      <MeasurementFields draft={draft} setDraft={setDraft} existing={existing} initialDraft={initialDraft} />
       <PhotoEditor photos={photos} />
       <Card>
         <TextField
@@ -83,8 +77,8 @@ export function MeasurementForm({
           placeholder={t('measurements.notePlaceholder')}
           multiline
           maxLength={MAX_MEASUREMENT_NOTE_LENGTH}
-          value={note.value}
-          onChangeText={note.onChange}
+          value={draft.note}
+          onChangeText={(note) => setDraft((current) => ({ ...current, note }))}
         />
       </Card>
     </FormScreen>

@@ -1,5 +1,4 @@
-import { useRef, useState } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useRef, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
 import { useAction } from '@/hooks/useAction';
@@ -21,18 +20,18 @@ export interface DraftPhotos {
 }
 
 export function useDraftPhotos(
-  form: UseFormReturn<MeasurementDraft>,
+  draft: MeasurementDraft,
+  setDraft: Dispatch<SetStateAction<MeasurementDraft>>,
   existing: MeasurementDay | null,
 ): DraftPhotos {
   const { t } = useLocalization();
   const stores = useStores();
   const { showToast } = useFeedback();
   const { runAction, isRunning } = useAction();
-  const { field } = useController({ control: form.control, name: 'photoFileNames' });
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   // A recovered draft opens with the photos that it added in the last launch.
   const [addedFileNames, setAddedFileNames] = useState(() =>
-    field.value.filter((fileName) => !existing?.photoFileNames.includes(fileName)),
+    draft.photoFileNames.filter((fileName) => !existing?.photoFileNames.includes(fileName)),
   );
   const isDiscarded = useRef(false);
 
@@ -43,7 +42,7 @@ export function useDraftPhotos(
 
   async function pickFileNames(source: PhotoSource): Promise<string[]> {
     try {
-      const result = await addPhotos(stores, form.getValues(), source);
+      const result = await addPhotos(stores, draft, source);
       if (result.status !== 'cancelled') setIsCameraDenied(result.status === 'permissionDenied');
       return result.status === 'added' ? result.fileNames : [];
     } catch (error) {
@@ -61,16 +60,16 @@ export function useDraftPhotos(
     // Once the picker has closed, the stored draft is needed only to protect the photos of an open form.
     if (isDiscarded.current || allAddedFileNames.length === 0) return discardDraft(allAddedFileNames);
     setAddedFileNames(allAddedFileNames);
-    field.onChange([...form.getValues('photoFileNames'), ...newFileNames]);
+    setDraft((current) => ({ ...current, photoFileNames: [...current.photoFileNames, ...newFileNames] }));
   }
 
   return {
-    fileNames: field.value,
+    fileNames: draft.photoFileNames,
     addedFileNames,
     isAdding: isRunning,
     isCameraDenied,
     addFromSource: (source) => runAction(() => addToForm(source)),
-    setFileNames: field.onChange,
+    setFileNames: (photoFileNames) => setDraft((current) => ({ ...current, photoFileNames })),
     discardAddedPhotos: () => {
       isDiscarded.current = true;
       void discardDraft(addedFileNames);

@@ -20,6 +20,8 @@ interface FormScreenProps {
   title: string;
   exit?: 'back' | 'close';
   headerAction?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  subheader?: ReactNode;
   footer: ReactNode;
   scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   children: ReactNode;
@@ -53,6 +55,7 @@ export function FormScreen({
   title,
   exit = 'close',
   headerAction,
+  subheader,
   footer,
   scrollRef,
   children,
@@ -62,6 +65,7 @@ export function FormScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={<StackHeader title={title} exit={exit} action={headerAction} />} isScrollable={false}>
+      {subheader}
       <KeyboardAwareScrollView
         ref={scrollRef}
         // The extra touch target keeps a field's error line visible.

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useFileCleanup } from '@/hooks/useFileCleanup';
 import { usePhotoRecovery } from '@/screens/measurements/usePhotoRecovery';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { useReminderSync } from '@/screens/reminder/useReminderSync';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<MainTabParamList>();
 export function MainTabs(): ReactElement {
   useReminderSync();
   usePhotoRecovery();
+  useFileCleanup();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Profile" component={ProfileScreen} />

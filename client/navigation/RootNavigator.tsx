@@ -38,6 +38,7 @@ export function RootNavigator({ opensProgramSetup }: { opensProgramSetup: boolea
         <Stack.Screen name="MeasurementChart" getComponent={lazyScreens.getMeasurementChart} />
         <Stack.Screen name="Comparison" getComponent={lazyScreens.getComparison} />
         <Stack.Screen name="Worksheet" getComponent={lazyScreens.getWorksheet} />
+        <Stack.Screen name="WorksheetPrint" getComponent={lazyScreens.getWorksheetPrint} />
         <Stack.Screen name="ExerciseList" getComponent={lazyScreens.getExerciseList} />
         <Stack.Screen name="ExerciseHistory" getComponent={lazyScreens.getExerciseHistory} />
         <Stack.Screen name="Exports" getComponent={lazyScreens.getExports} />
@@ -45,6 +46,7 @@ export function RootNavigator({ opensProgramSetup }: { opensProgramSetup: boolea
         <Stack.Screen name="Restore" getComponent={lazyScreens.getRestore} />
         {/* Forms are cards, not modals: on iOS the app's toasts and dialogs cannot cover a native modal. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Screen name="ExerciseEntry" getComponent={lazyScreens.getExerciseEntry} />
           <Stack.Screen name="FitTestEntry" getComponent={lazyScreens.getFitTestEntry} />
           <Stack.Screen name="MeasurementEntry" getComponent={lazyScreens.getMeasurementEntry} />
           <Stack.Screen name="PhotoViewer" getComponent={lazyScreens.getPhotoViewer} />

@@ -64,6 +64,14 @@ export const lazyScreens = {
     (
       require('@/screens/worksheet/ExerciseHistoryScreen') as typeof import('@/screens/worksheet/ExerciseHistoryScreen')
     ).ExerciseHistoryScreen,
+  getWorksheetPrint: () =>
+    (
+      require('@/screens/worksheet/WorksheetPrintScreen') as typeof import('@/screens/worksheet/WorksheetPrintScreen')
+    ).WorksheetPrintScreen,
+  getExerciseEntry: () =>
+    (
+      require('@/screens/worksheet/ExerciseEntryScreen') as typeof import('@/screens/worksheet/ExerciseEntryScreen')
+    ).ExerciseEntryScreen,
   getReports: () =>
     (require('@/screens/reports/ReportsScreen') as typeof import('@/screens/reports/ReportsScreen'))
       .ReportsScreen,

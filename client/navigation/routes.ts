@@ -28,6 +28,8 @@ export type RootStackParamList = {
   WeightGoal: undefined;
   Worksheet: { workoutKey: WorkoutKey; workoutName: string };
   ExerciseList: { workoutName: string };
+  WorksheetPrint: { workoutName: string };
+  ExerciseEntry: { workoutName: string; exerciseId?: string };
   ExerciseHistory: { exerciseId: string };
   Exports: undefined;
   Backup: undefined;

@@ -1,11 +1,11 @@
-import { getDatePart, getTimePart, type LocalDateTime } from '@/lib/dates/localDates';
+import { getDatePart, getTimePart, type LocalDateTime, type LocalTime } from '@/lib/dates/localDates';
 
 import type { DayProgress, ScheduledWorkout } from './progress';
 import { SESSIONS, type Session, type WorkoutEntry, type WorkoutKey } from './types';
-import { REST, REST_OR_DYNAMIX } from './workoutCatalog';
+import { DYNAMIX, isRest, REST, REST_OR_DYNAMIX } from './workoutCatalog';
 
 /** The fields of an entry that the user sets. */
-export type EntryValues = Omit<WorkoutEntry, 'id' | keyof WorkoutKey>;
+export type EntryValues = Omit<WorkoutEntry, 'id' | keyof WorkoutKey> & { performedTime: LocalTime };
 
 /** The logged session, or by default AM then PM on a two-workout day. Other days have no session. */
 export function getSession(day: DayProgress, { key, entry }: ScheduledWorkout): Session | null {
@@ -33,6 +33,32 @@ export function getDefaultValues(
 
 /** Drops the ratings from an entry that has nothing to rate: a skipped workout, or rest. */
 export function normalizeValues(values: EntryValues): EntryValues {
-  const isRated = values.status === 'done' && values.workoutName !== REST;
+  const isRated = values.status === 'done' && !isRest(values.workoutName);
   return { ...values, note: values.note.trim(), ...(isRated ? {} : { intensity: null, difficulty: null }) };
+}
+
+/** What Workout Log opens with: the stored entry, completed with the defaults that it lacks. */
+export function getInitialValues(
+  day: DayProgress,
+  workout: ScheduledWorkout,
+  now: LocalDateTime,
+): EntryValues {
+  const defaults = getDefaultValues(day, workout, now);
+  const { entry } = workout;
+  if (!entry) return defaults;
+  return {
+    ...defaults,
+    workoutName: entry.workoutName === REST_OR_DYNAMIX ? REST : entry.workoutName,
+    performedDate: entry.performedDate,
+    performedTime: entry.performedTime ?? defaults.performedTime,
+    intensity: entry.intensity ?? defaults.intensity,
+    difficulty: entry.difficulty,
+    note: entry.note,
+  };
+}
+
+/** Both choices of "Rest or Dynamix" count as the scheduled workout. */
+export function isSubstitute(workoutName: string, scheduledName: string): boolean {
+  if (scheduledName === REST_OR_DYNAMIX && (workoutName === REST || workoutName === DYNAMIX)) return false;
+  return workoutName !== scheduledName;
 }

@@ -28,3 +28,11 @@ export function findCatalogWorkout(workoutName: string): CatalogWorkout | undefi
 export function isRest(workoutName: string): boolean {
   return workoutName === REST || workoutName === REST_OR_DYNAMIX;
 }
+
+/** Returns the catalog's spelling of a typed name, so that "cvx" shares the history of "CVX". */
+export function normalizeWorkoutName(text: string): string {
+  const typedName = text.trim();
+  return (
+    WORKOUT_CATALOG.find(({ name }) => name.toLowerCase() === typedName.toLowerCase())?.name ?? typedName
+  );
+}

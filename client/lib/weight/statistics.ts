@@ -1,7 +1,8 @@
 import { getDatePart, type LocalDate } from '@/lib/dates/localDates';
 import { getChange, type Quantity, type Units } from '@/lib/numbers/quantities';
 
-import { getEntryWeight } from './trend';
+import type { WeightStatus } from './goal';
+import { computeTrend, computeWeeklyRate, getDailyWeights, getEntryWeight } from './trend';
 import type { WeightEntry } from './types';
 
 export interface DatedWeight {
@@ -36,5 +37,23 @@ export function computeWeightStatistics(
     lowest: weights.reduce((lowest, next) => (next.weight.value < lowest.weight.value ? next : lowest)),
     highest: weights.reduce((highest, next) => (next.weight.value > highest.weight.value ? next : highest)),
     change: weights.length > 1 ? getChange(start.weight, latest.weight) : null,
+  };
+}
+
+/** `entries` is oldest first and ends with the diary's latest. Returns null if it is empty. */
+export function computeWeightStatus(
+  entries: readonly WeightEntry[],
+  units: Units,
+  today: LocalDate,
+): WeightStatus | null {
+  const dailyWeights = getDailyWeights(entries, units);
+  const latestTrend = computeTrend(dailyWeights).at(-1);
+  const latestEntry = entries.at(-1);
+  if (!latestTrend || !latestEntry) return null;
+  return {
+    latestDate: latestTrend.date,
+    latestWeight: getEntryWeight(latestEntry, units),
+    trend: { value: latestTrend.value, isApproximate: true },
+    weeklyRate: computeWeeklyRate(dailyWeights, today),
   };
 }

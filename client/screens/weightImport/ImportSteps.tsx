@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { ListRow } from '@/components/ListRow';
+import { ProgressBar } from '@/components/ProgressBar';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useAction } from '@/hooks/useAction';
+import { useLocalization, useStores } from '@/hooks/useStores';
+import { deleteWeights } from '@/store/weights';
+
+import { ImportFrame } from './ImportFrame';
+
+export function IntroStep({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <ImportFrame
+      footer={<Button icon="file-plus" label={t('weightImport.chooseFile')} onPress={onChooseFile} />}
+    >
+      <EmptyState
+        illustration="chart"
+        title={t('weightImport.intro.title')}
+        message={t('weightImport.intro.message')}
+      />
+      <RowGroup>
+        <ListRow
+          icon="smartphone"
+          title={t('weightImport.intro.appsTitle')}
+          subtitle={t('weightImport.intro.appsDetail')}
+        />
+        <ListRow
+          icon="grid"
+          title={t('weightImport.intro.spreadsheetTitle')}
+          subtitle={t('weightImport.intro.spreadsheetDetail')}
+        />
+      </RowGroup>
+    </ImportFrame>
+  );
+}
+
+export function ReadingStep({ fileName, fraction }: { fileName: string; fraction: number }): ReactElement {
+  const { t } = useLocalization();
+  const title = t('weightImport.reading.title');
+  return (
+    <ImportFrame fileName={fileName}>
+      <EmptyState illustration="document" title={title} message={t('weightImport.reading.message')}>
+        <ProgressBar label={title} fraction={fraction} />
+      </EmptyState>
+    </ImportFrame>
+  );
+}
+
+interface FailureStepProps {
+  fileName: string;
+  title: string;
+  remedy: string;
+  onChooseFile: () => void;
+}
+
+export function FailureStep({ fileName, title, remedy, onChooseFile }: FailureStepProps): ReactElement {
+  const { t } = useLocalization();
+  useAnnouncement(`${title}. ${remedy}`);
+  return (
+    <ImportFrame
+      fileName={fileName}
+      fileDetail={t('weightImport.nothingImported')}
+      footer={<Button label={t('weightImport.chooseAnotherFile')} onPress={onChooseFile} />}
+    >
+      <View role="alert" aria-live="polite" style={styles.outcome}>
+        <EmptyState illustration="alert" title={title} message={remedy} />
+      </View>
+    </ImportFrame>
+  );
+}
+
+export function ImportedStep({
+  entryIds,
+  onUndone,
+}: {
+  entryIds: string[];
+  onUndone: () => void;
+}): ReactElement {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  const { showToast } = useFeedback();
+  const { runAction, isRunning } = useAction();
+  const title = t('weightImport.imported.title', { count: entryIds.length });
+  useAnnouncement(title);
+
+  function undoImport(): void {
+    runAction(async () => {
+      await deleteWeights(stores, entryIds);
+      showToast({ message: t('weightImport.imported.undone') });
+      onUndone();
+    });
+  }
+
+  return (
+    <ImportFrame footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      <View aria-live="polite" style={styles.outcome}>
+        <EmptyState illustration="chart" title={title} message={t('weightImport.imported.message')}>
+          <Button
+            variant="secondary"
+            icon="rotate-ccw"
+            label={t('weightImport.imported.undo')}
+            isBusy={isRunning}
+            onPress={undoImport}
+          />
+        </EmptyState>
+      </View>
+    </ImportFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
-import { replaceNotebook, selectNotebookPhotos } from '@/database/repositories/notebook';
+import { selectPhotoFileNames } from '@/database/repositories/measurementDays';
+import { replaceNotebook } from '@/database/repositories/notebook';
 import { insertScheduleDays } from '@/database/repositories/scheduleDays';
 import { hasRecords, type Notebook } from '@/lib/backup/notebook';
 import { createStepCounter, scaleProgress, type ReportProgress } from '@/lib/backup/progress';
@@ -70,7 +71,7 @@ export async function restoreBackup(
   preview: RestorePreview,
   reportProgress: ReportProgress,
 ): Promise<RestoreResult> {
-  const oldPhotoFileNames = await stores.database.read(selectNotebookPhotos);
+  const oldPhotoFileNames = await stores.database.read(selectPhotoFileNames);
   const safetyFileNames = hasRecords(await loadNotebookSummary(stores))
     ? [await writeSafetyBackup(stores, scaleProgress(reportProgress, 0, 0.35))]
     : [];

@@ -3,7 +3,6 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import {
   collectRecords,
-  listPhotoFileNames,
   TABLE_NAMES,
   type Notebook,
   type NotebookSummary,
@@ -22,11 +21,12 @@ import { dismissedPrompts, programs, workoutEntries } from '../schema/program';
 import { settings } from '../schema/settings';
 import { weightEntries } from '../schema/weight';
 import { exercises, setResults } from '../schema/worksheet';
+import { selectPhotoFileNames } from './measurementDays';
 import { insertSettings } from './settings';
 
 const PAGE_ROW_COUNT = 1000;
 
-export const RECORD_TABLES: { [Name in TableName]: SQLiteTable & { $inferSelect: Rows[Name] } } = {
+const RECORD_TABLES: { [Name in TableName]: SQLiteTable & { $inferSelect: Rows[Name] } } = {
   programs,
   workoutEntries,
   dismissedPrompts,
@@ -84,12 +84,6 @@ export async function selectRecords(runner: QueryRunner, reportProgress: ReportP
   });
 }
 
-export async function selectNotebookPhotos(runner: QueryRunner): Promise<string[]> {
-  return listPhotoFileNames(
-    await runner.select({ photoFileNames: measurementDays.photoFileNames }).from(measurementDays),
-  );
-}
-
 export async function selectNotebookSummary(runner: QueryRunner): Promise<NotebookSummary> {
   const latestDates = [
     ...(await selectMaxText(runner, workoutEntries.performedDate)),
@@ -103,7 +97,7 @@ export async function selectNotebookSummary(runner: QueryRunner): Promise<Notebo
       workoutEntries: await countRows(runner, workoutEntries),
       setResults: await countRows(runner, setResults),
       measurementDays: await countRows(runner, measurementDays),
-      photos: (await selectNotebookPhotos(runner)).length,
+      photos: (await selectPhotoFileNames(runner)).length,
       fitTests: await countRows(runner, fitTests),
       weightEntries: await countRows(runner, weightEntries),
     },

@@ -1,6 +1,6 @@
 import { ArchiveError } from './errors';
 
-export const MAX_ARCHIVE_BYTE_COUNT = 2_000_000_000;
+const MAX_ARCHIVE_BYTE_COUNT = 2_000_000_000;
 const MAX_JSON_BYTE_COUNT = 100_000_000;
 /** A photo is held in memory whole. The app's own are below 2 MB. */
 const MAX_PHOTO_BYTE_COUNT = 20_000_000;

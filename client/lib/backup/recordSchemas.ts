@@ -42,7 +42,7 @@ export const SETTINGS_SCHEMA: v.GenericSchema<Settings> = v.object({
   lastBackup: v.nullable(v.object({ date: localDate, method: v.picklist(['saved', 'shared']) })),
 });
 
-export const ROW_SCHEMAS: { [Name in TableName]: v.GenericSchema<Rows[Name]> } = {
+const ROW_SCHEMAS: { [Name in TableName]: v.GenericSchema<Rows[Name]> } = {
   programs: v.pipe(
     v.object({
       id,

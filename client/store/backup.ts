@@ -10,6 +10,7 @@ import type { FileLocation } from '@/services/files';
 
 import { deleteTemporaryArchives, discardFiles } from './backupFiles';
 import { getLocalNow, getToday } from './environment';
+import { markChanged } from './revisions';
 import { saveSettings } from './settings';
 import type { Stores } from './stores';
 
@@ -90,6 +91,7 @@ async function deliverBackup(
     await stores.services.keyValueStorage.setItem(USED_FILE_NAMES_KEY, [...usedFileNames, fileName].join());
     await deliverFile(file);
     await saveSettings(stores, { lastBackup });
+    markChanged(stores, ['backups']);
     return { method, fileName, missingPhotoCount };
   } catch (error) {
     await deleteTemporaryArchives(stores);

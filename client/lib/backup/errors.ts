@@ -1,6 +1,6 @@
 import type { TableName } from './notebook';
 
-export type RefusalReason =
+type RefusalReason =
   | 'truncated'
   | 'corrupted'
   | 'unsupportedZip'
@@ -32,8 +32,8 @@ export class ArchiveError extends Error {
 
 /** The notebook that a restore would replace could not be backed up first. */
 export class SafetyBackupError extends Error {
-  constructor(cause: ArchiveError) {
-    super(`The safety backup was refused: ${cause.message}`, { cause });
+  constructor(readonly refusal: ArchiveError) {
+    super(`The safety backup was refused: ${refusal.message}`);
     this.name = 'SafetyBackupError';
   }
 }

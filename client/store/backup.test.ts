@@ -124,7 +124,10 @@ test('each photo is written out before the next one is read', async () => {
   let writtenBytes;
   files.readBytes = (file) => {
     if (file.fileName === 'side.jpg') {
-      writtenBytes = context.fakes.files.getBytes({ directory: 'temporary', fileName: 'roundbook-backup-2027-01-10.zip' });
+      writtenBytes = context.fakes.files.getBytes({
+        directory: 'temporary',
+        fileName: 'roundbook-backup-2027-01-10.zip',
+      });
     }
     return readBytes(file);
   };
@@ -154,7 +157,9 @@ test('a record that a restore would refuse is refused at backup time', async () 
   const context = await createSeededStores();
   context.fakes.sql.selectRows("update weight_entries set recorded_at = 'unknown' where id = 'weight-2'");
 
-  await expect(saveBackupBytes(context)).rejects.toMatchObject({ record: { table: 'weightEntries', index: 1 } });
+  await expect(saveBackupBytes(context)).rejects.toMatchObject({
+    record: { table: 'weightEntries', index: 1 },
+  });
 });
 
 test('a failure at any write records a backup only if its file was delivered', async () => {

@@ -1,10 +1,10 @@
 // Profile imports this module, so it must not import the archive code.
+import { selectMeasurementDay } from '@/database/repositories/measurementDays';
 import { toLocalDate, type LocalDate } from '@/lib/dates/localDates';
 import { getLastEntryDate } from '@/lib/program/progress';
 import type { ProgramLog } from '@/lib/program/types';
 
 import { loadCheckIns } from './checkIns';
-import { loadMeasurementDay } from './measurements';
 import { loadDismissedPromptIds } from './prompts';
 import type { Stores } from './stores';
 
@@ -29,10 +29,12 @@ async function loadCheckInSuggestion(
 ): Promise<BackupSuggestion | null> {
   const checkIn = (await loadCheckIns(stores)).at(-1);
   if (!checkIn?.measurementDayId) return null;
-  if (checkIn.missingItems.length > 0 && !dismissedIds.includes(checkIn.id)) return null;
-  const { createdAt } = await loadMeasurementDay(stores, checkIn.measurementDayId);
-  const date = toLocalDate(new Date(createdAt));
-  return { kind: 'checkIn', programId: checkIn.programId, promptId: `backup-${checkIn.id}`, date };
+  const { id, programId, measurementDayId, missingItems } = checkIn;
+  if (missingItems.length > 0 && !dismissedIds.includes(id)) return null;
+  const day = await stores.database.read((runner) => selectMeasurementDay(runner, measurementDayId));
+  if (!day) return null;
+  const date = toLocalDate(new Date(day.createdAt));
+  return { kind: 'checkIn', programId, promptId: `backup-${id}`, date };
 }
 
 /** The suggestion for the program's completion or its latest check-in, unless it is dismissed or backed up. */

@@ -6,7 +6,12 @@ import {
   restoreBackupBytes,
   seedNotebook,
 } from '../../tests/backup/notebooks';
-import { createSampleNotebook, FRONT_PHOTO, SAMPLE_PHOTOS, SIDE_PHOTO } from '../../tests/backup/sampleNotebook';
+import {
+  createSampleNotebook,
+  FRONT_PHOTO,
+  SAMPLE_PHOTOS,
+  SIDE_PHOTO,
+} from '../../tests/backup/sampleNotebook';
 import { failEachWrite } from '../../tests/support/failEachWrite';
 import { dumpStorage } from '../../tests/support/storageDump';
 import { createTestStores } from '../../tests/support/testStores';
@@ -38,7 +43,15 @@ describe('the preview', () => {
   test('summarizes an archive as the notebook is summarized once restored', async () => {
     const context = await createTestStores();
     const expectedSummary = {
-      counts: { programs: 2, workoutEntries: 2, setResults: 1, measurementDays: 1, photos: 2, fitTests: 1, weightEntries: 2 },
+      counts: {
+        programs: 2,
+        workoutEntries: 2,
+        setResults: 1,
+        measurementDays: 1,
+        photos: 2,
+        fitTests: 1,
+        weightEntries: 2,
+      },
       latestDate: '2026-12-03',
     };
 
@@ -63,7 +76,9 @@ describe('the preview', () => {
     const { stores, fakes } = await createTestStores();
     fakes.documentPicker.queueDocument({ name: 'large.zip', content: '', byteCount: 2_000_000_001 });
 
-    await expect(previewPickedBackup(stores, ignoreProgress)).rejects.toMatchObject({ reason: 'archiveTooLarge' });
+    await expect(previewPickedBackup(stores, ignoreProgress)).rejects.toMatchObject({
+      reason: 'archiveTooLarge',
+    });
     expect(fakes.faults.writeLog).not.toContain('write temporary/roundbook-restore.zip');
   });
 });
@@ -93,7 +108,10 @@ describe('a restore', () => {
   test('drops a photo that the archive lacks and keeps the others', async () => {
     const context = await createSeededStores();
 
-    await restoreBackupBytes(context, editBackup((entries) => delete entries['photos/front.jpg']));
+    await restoreBackupBytes(
+      context,
+      editBackup((entries) => delete entries['photos/front.jpg']),
+    );
 
     expect(readPhotos(context.fakes)).toEqual([SIDE_PHOTO]);
   });
@@ -159,7 +177,9 @@ describe('the safety backup', () => {
     const context = await createSeededStores();
     context.fakes.sql.selectRows("update weight_entries set recorded_at = 'unknown'");
 
-    await expect(restoreBackupBytes(context, VERSION_1_BACKUP)).rejects.toMatchObject({ name: 'SafetyBackupError' });
+    await expect(restoreBackupBytes(context, VERSION_1_BACKUP)).rejects.toMatchObject({
+      name: 'SafetyBackupError',
+    });
     expect(readPhotos(context.fakes)).toEqual([OLD_PHOTO]);
   });
 });

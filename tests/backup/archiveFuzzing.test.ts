@@ -39,14 +39,18 @@ test('truncating at any length yields a refusal', async () => {
 test('splicing random bytes yields a refusal or the original notebook', async () => {
   const insertion = fc.uint8Array({ maxLength: 8 });
   await fc.assert(
-    fc.asyncProperty(fc.noBias(offset), insertion, fc.option(fc.nat(64), { freq: 2 }), (start, bytes, count) =>
-      expectRefusalOrOriginal(
-        concatBytes([
-          VERSION_1_BACKUP.subarray(0, start),
-          bytes,
-          VERSION_1_BACKUP.subarray(start + (count ?? bytes.length)),
-        ]),
-      ),
+    fc.asyncProperty(
+      fc.noBias(offset),
+      insertion,
+      fc.option(fc.nat(64), { freq: 2 }),
+      (start, bytes, count) =>
+        expectRefusalOrOriginal(
+          concatBytes([
+            VERSION_1_BACKUP.subarray(0, start),
+            bytes,
+            VERSION_1_BACKUP.subarray(start + (count ?? bytes.length)),
+          ]),
+        ),
     ),
     { seed: SEED, numRuns: 1000 },
   );
@@ -54,8 +58,25 @@ test('splicing random bytes yields a refusal or the original notebook', async ()
 
 test('replacing a field with any JSON value yields a refusal or a completed restore', async () => {
   const context = await createTestStores({ scenario: 'no-program' });
-  const entryName = fc.constantFrom('roundbook.json', ...TABLE_NAMES.map((table) => `records/${table}-1.json`));
-  const nearlyValidValue = fc.constantFrom(null, true, 0, 1, 2, -1, 1.5, 1e300, '', 'lean', 'plank', 'active', []);
+  const entryName = fc.constantFrom(
+    'roundbook.json',
+    ...TABLE_NAMES.map((table) => `records/${table}-1.json`),
+  );
+  const nearlyValidValue = fc.constantFrom(
+    null,
+    true,
+    0,
+    1,
+    2,
+    -1,
+    1.5,
+    1e300,
+    '',
+    'lean',
+    'plank',
+    'active',
+    [],
+  );
   const outcomes = new Set();
 
   await fc.assert(

@@ -71,10 +71,18 @@ test.each([
   ['a changed entry name', 'corrupted', () => replaceText('photos/side', 'photos/tide', { isLast: true })],
   ['a wrong CRC-32', 'corrupted', () => editDirectoryField(WEIGHTS_PAGE, CRC, 1)],
   ['an entry larger than declared', 'corrupted', () => editDirectoryField(WEIGHTS_PAGE, INFLATED_SIZE, 10)],
-  ['an entry smaller than declared', 'corrupted', () => editDirectoryField(WEIGHTS_PAGE, INFLATED_SIZE, 9000)],
+  [
+    'an entry smaller than declared',
+    'corrupted',
+    () => editDirectoryField(WEIGHTS_PAGE, INFLATED_SIZE, 9000),
+  ],
   ['a page that is not JSON', 'corrupted', () => addEntry(WEIGHTS_PAGE)],
   ['two entries with one name', 'corrupted', () => addEntry('photos\\side.jpg')],
-  ['an encrypted entry', 'unsupportedZip', () => editDirectoryField(WEIGHTS_PAGE, FLAGS_AND_METHOD, 0x8_0001)],
+  [
+    'an encrypted entry',
+    'unsupportedZip',
+    () => editDirectoryField(WEIGHTS_PAGE, FLAGS_AND_METHOD, 0x8_0001),
+  ],
   ['a bzip2 entry', 'unsupportedZip', () => editDirectoryField(WEIGHTS_PAGE, FLAGS_AND_METHOD, 0xc_0000)],
   ['a text file', 'foreign', () => strToU8('Date,Weight\n2027-01-10,180\n')],
   ['another app’s ZIP', 'foreign', () => zipSync({ 'manifest.json': strToU8('{"version":1}') })],
@@ -99,7 +107,11 @@ test.each([
     () => editBackupJson('roundbook.json', ({ settings }) => (settings.reminderTime = '25:00')),
   ],
   ['JSON over 100 MB', 'recordsTooLarge', () => editDirectoryField(WEIGHTS_PAGE, INFLATED_SIZE, 100_000_000)],
-  ['a photo over 20 MB', 'photoTooLarge', () => editDirectoryField('photos/side.jpg', INFLATED_SIZE, 20_000_001)],
+  [
+    'a photo over 20 MB',
+    'photoTooLarge',
+    () => editDirectoryField('photos/side.jpg', INFLATED_SIZE, 20_000_001),
+  ],
   ['content over 2 GB', 'archiveTooLarge', () => editDirectoryField('photos/side.jpg', INFLATED_SIZE, 2e9)],
 ])('%s is refused as %s', async (_, reason, createBytes) => {
   await expect(readArchiveBytes(createBytes())).rejects.toMatchObject({ reason });

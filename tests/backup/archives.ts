@@ -24,7 +24,11 @@ export function readArchiveBytes(bytes: Uint8Array) {
 export async function writeArchiveBytes(notebook: Notebook, photos: Map<string, Uint8Array>) {
   const chunks: Uint8Array[] = [];
   await writeArchive(
-    { notebook, now: new Date('2026-12-03T22:00'), readPhoto: async (fileName) => photos.get(fileName) ?? null },
+    {
+      notebook,
+      now: new Date('2026-12-03T22:00'),
+      readPhoto: async (fileName) => photos.get(fileName) ?? null,
+    },
     async (chunk) => void chunks.push(chunk),
     ignoreProgress,
   );

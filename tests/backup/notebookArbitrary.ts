@@ -58,9 +58,12 @@ const workout = fc.record({
     sortIndex: fc.nat(50),
     isHidden: fc.boolean(),
   }),
-  sets: fc.array(fc.record({ date, reps: optional(fc.nat(1000)), weight: optional(value), units, createdAt }), {
-    maxLength: 3,
-  }),
+  sets: fc.array(
+    fc.record({ date, reps: optional(fc.nat(1000)), weight: optional(value), units, createdAt }),
+    {
+      maxLength: 3,
+    },
+  ),
 });
 
 const program = fc.record({
@@ -79,7 +82,9 @@ const measurementDay = fc.record({
   photos: fc.array(photo, { maxLength: 4 }),
   date,
   units,
-  ...Object.fromEntries(['weight', 'chest', 'arm', 'waist', 'hips', 'thigh'].map((field) => [field, optional(value)])),
+  ...Object.fromEntries(
+    ['weight', 'chest', 'arm', 'waist', 'hips', 'thigh'].map((field) => [field, optional(value)]),
+  ),
   note,
   createdAt,
 });
@@ -147,7 +152,11 @@ export const notebookArbitrary = fc
         photoFileNames: photos.map((_, photoIndex) => `${index}-${photoIndex}.jpg`),
       })),
       fitTestDefinitions: fitTests.map(({ definition }, index) => ({ ...definition, id: `test-${index}` })),
-      fitTests: fitTests.map(({ definition, result, ...fields }, index) => ({ ...fields, id: `fit-${index}`, programId })),
+      fitTests: fitTests.map(({ definition, result, ...fields }, index) => ({
+        ...fields,
+        id: `fit-${index}`,
+        programId,
+      })),
       fitTestResults: fitTests.map(({ result }, index) => ({
         fitTestId: `fit-${index}`,
         definitionId: `test-${index}`,

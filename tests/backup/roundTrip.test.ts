@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { SCENARIO_NAMES } from '../../dev/scenarios';
+import { SCENARIO_NAMES } from '../../dev/scenarios/scenarios';
 import { dumpStorage } from '../support/storageDump';
 import { createTestStores } from '../support/testStores';
 import { VERSION_1_BACKUP } from './archives';
@@ -54,7 +54,10 @@ test.each(SCENARIO_NAMES.filter((name) => !name.endsWith('-years')))(
 test('a table that spans several pages is restored whole', async () => {
   const notebook = createSampleNotebook();
   const [entry] = notebook.records.weightEntries;
-  notebook.records.weightEntries = Array.from({ length: 2001 }, (_, index) => ({ ...entry, id: `w${index}` }));
+  notebook.records.weightEntries = Array.from({ length: 2001 }, (_, index) => ({
+    ...entry,
+    id: `w${index}`,
+  }));
   const original = await createTestStores();
   await seedNotebook(original, notebook);
   const wiped = await createTestStores({ scenario: 'no-program' });

@@ -16,12 +16,13 @@ import { getDatePart } from '@/lib/dates/localDates';
 import type { QueryRunner } from '../database';
 import { insertRows } from '../insertRows';
 import { fitTestDefinitions, fitTestResults, fitTests } from '../schema/fitTests';
-import { measurementDays, measurementDrafts } from '../schema/measurements';
+import { measurementDays } from '../schema/measurements';
 import { dismissedPrompts, programs, workoutEntries } from '../schema/program';
 import { settings } from '../schema/settings';
 import { weightEntries } from '../schema/weight';
 import { exercises, setResults } from '../schema/worksheet';
 import { selectPhotoFileNames } from './measurementDays';
+import { deleteMeasurementDraft } from './measurementDrafts';
 import { insertSettings } from './settings';
 
 const PAGE_ROW_COUNT = 1000;
@@ -111,7 +112,7 @@ export async function replaceNotebook(
   notebook: Notebook,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  await runner.delete(measurementDrafts);
+  await deleteMeasurementDraft(runner);
   await runner.delete(settings);
   for (const table of [...TABLE_NAMES].reverse()) await runner.delete(RECORD_TABLES[table]);
 

@@ -51,7 +51,10 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   }
   if (result) {
     return (
-      <Screen header={header} footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      <Screen
+        header={header}
+        footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      >
         <BackupOutcome result={result} />
       </Screen>
     );
@@ -59,7 +62,13 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   const footer = (
     <ButtonRow>
       <Button grows icon="folder" label={t('backup.save')} onPress={() => startBackup(saveBackup)} />
-      <Button grows variant="secondary" icon="share" label={t('backup.share')} onPress={() => startBackup(shareBackup)} />
+      <Button
+        grows
+        variant="secondary"
+        icon="share"
+        label={t('backup.share')}
+        onPress={() => startBackup(shareBackup)}
+      />
     </ButtonRow>
   );
   return (

@@ -21,7 +21,8 @@ export function RecoveryScreen(): ReactElement {
   const { t } = useLocalization();
   const { askConfirmation, showToast } = useFeedback();
   const { runAction } = useAction();
-  const { task, failureText, preview, openBackup, closeBackup, confirmRestore } = useRestore(recoverFromBackup);
+  const { task, failureText, preview, openBackup, closeBackup, confirmRestore } =
+    useRestore(recoverFromBackup);
 
   async function retryStartup(): Promise<void> {
     await stores.database.close();

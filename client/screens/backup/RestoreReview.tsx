@@ -21,7 +21,9 @@ export function RestoreReview({ preview, currentSummary }: RestoreReviewProps): 
   const localization = useLocalization();
   const { t, dates } = localization;
   const { archive, summary, file, displayName } = preview;
-  const currentColumns = currentSummary ? [{ title: t('restore.columns.current'), summary: currentSummary }] : [];
+  const currentColumns = currentSummary
+    ? [{ title: t('restore.columns.current'), summary: currentSummary }]
+    : [];
   const currentDate = currentSummary?.latestDate;
   return (
     <>
@@ -50,7 +52,11 @@ export function RestoreReview({ preview, currentSummary }: RestoreReviewProps): 
         />
       )}
       {currentSummary && hasRecords(currentSummary) && (
-        <Banner icon="shield" title={t('restore.safetyNotice.title')} message={t('restore.safetyNotice.message')} />
+        <Banner
+          icon="shield"
+          title={t('restore.safetyNotice.title')}
+          message={t('restore.safetyNotice.message')}
+        />
       )}
     </>
   );

@@ -60,7 +60,14 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
     return (
       <Screen
         header={header}
-        footer={<Button icon="folder" label={label} isBusy={task.isRunning} onPress={() => openBackup(safetyFileName)} />}
+        footer={
+          <Button
+            icon="folder"
+            label={label}
+            isBusy={task.isRunning}
+            onPress={() => openBackup(safetyFileName)}
+          />
+        }
       >
         {failureBanner}
         <EmptyState
@@ -88,7 +95,9 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
           >
             {failureBanner}
             <RestoreReview preview={preview} currentSummary={currentSummary} />
-            {!safetyFileName && <Button variant="plain" label={t('restore.useAnotherFile')} onPress={closeBackup} />}
+            {!safetyFileName && (
+              <Button variant="plain" label={t('restore.useAnotherFile')} onPress={closeBackup} />
+            )}
           </Screen>
         );
       }}

@@ -23,7 +23,12 @@ export function TaskProgress({ title, fraction, onCancel }: TaskProgressProps): 
         {`${Math.round(fraction * 100)}%`}
       </AppText>
       {onCancel && (
-        <Button variant="secondary" label={t('common.cancel')} isDisabled={fraction === 1} onPress={onCancel} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          isDisabled={fraction === 1}
+          onPress={onCancel}
+        />
       )}
     </EmptyState>
   );

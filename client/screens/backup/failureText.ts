@@ -8,7 +8,9 @@ export interface FailureText {
 }
 
 function formatRecordName({ record }: ArchiveError, t: Translate): string {
-  return record ? t(`backup.recordNames.${record.table}`, { number: record.index + 1 }) : t('backup.recordNames.settings');
+  return record
+    ? t(`backup.recordNames.${record.table}`, { number: record.index + 1 })
+    : t('backup.recordNames.settings');
 }
 
 /** Why the notebook on this phone cannot be written as an archive. */
@@ -21,7 +23,10 @@ function formatNotebookRefusal(error: ArchiveError, t: Translate): string {
 export function describeBackupFailure(error: unknown, t: Translate): FailureText {
   const title = t('backup.failures.title');
   if (error instanceof ArchiveError) return { title, message: formatNotebookRefusal(error, t) };
-  return { title, message: t(isStorageFullError(error) ? 'backup.failures.storageFull' : 'backup.failures.other') };
+  return {
+    title,
+    message: t(isStorageFullError(error) ? 'backup.failures.storageFull' : 'backup.failures.other'),
+  };
 }
 
 export function describeRestoreFailure(error: unknown, t: Translate): FailureText {

@@ -43,7 +43,7 @@ export async function renderReportHtml(
   return renderHtml(report, {
     language,
     createdLabel: t('reports.created', { date: dates.formatFullDate(getToday(stores)) }),
-    missingPhotoLabel: t('reports.photos.missing'),
+    missingPhotoLabel: t('photos.unavailable'),
     fontBase64: await stores.services.files.readAssetBase64(headingFontAsset),
     readPhotoBase64: (fileName) => readReducedPhoto(stores, fileName),
     onProgress,

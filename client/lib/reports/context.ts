@@ -2,12 +2,10 @@ import type { DateFormatter } from '@/lib/dates/dateFormatter';
 import { countDaysBetween, type DateRange, type LocalDate } from '@/lib/dates/localDates';
 import { formatChange } from '@/lib/numbers/numberFormat';
 import type { Quantity, Units } from '@/lib/numbers/quantities';
-import { formatScheduleName } from '@/lib/program/names';
+import { formatScheduleName, joinDetails } from '@/lib/program/names';
 import { BASELINE_DAY_COUNT } from '@/lib/program/programRecords';
 import type { Program } from '@/lib/program/types';
 import type { Translate } from '@/lib/settings/types';
-
-import { joinParts } from './model';
 
 /** What every report builder needs besides its records. */
 export interface ReportContext {
@@ -39,7 +37,7 @@ export function formatSubtitle(
 ): string {
   const sortedDates = [...recordDates].sort();
   const ends = range ? [range.from, range.to] : [...sortedDates.slice(0, 1), ...sortedDates.slice(-1)];
-  return joinParts([
+  return joinDetails([
     program ? formatScheduleName(program, t) : t('reports.allPrograms'),
     [...new Set(ends)].map(dates.formatFullDate).join(' – '),
   ]);

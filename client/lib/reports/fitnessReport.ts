@@ -7,6 +7,7 @@ import {
   type MeasurementMetric,
 } from '@/lib/measurements/types';
 import { formatQuantity } from '@/lib/numbers/numberFormat';
+import { joinDetails } from '@/lib/program/names';
 
 import {
   formatChangeSummary,
@@ -17,7 +18,6 @@ import {
 } from './context';
 import {
   createTableRows,
-  joinParts,
   type CsvRow,
   type Report,
   type StatisticsSection,
@@ -137,7 +137,7 @@ function createCsvRows(
 
 function formatRecordCounts({ t }: ReportContext, { days, fitTestHistory }: FitnessRecords): string {
   const fitTestCount = fitTestHistory.fitTests.length;
-  return joinParts([
+  return joinDetails([
     days.length > 0 ? t('reports.summaries.measurementDays', { count: days.length }) : null,
     fitTestCount > 0 ? t('reports.summaries.fitTests', { count: fitTestCount }) : null,
   ]);

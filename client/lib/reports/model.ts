@@ -1,6 +1,6 @@
-import type { ChartSeries } from '@/lib/charts/chartLayout';
 import type { LocalDate } from '@/lib/dates/localDates';
 import type { DayState } from '@/lib/program/progress';
+import type { WeightPoint, WeightSeries } from '@/lib/weight/weightSeries';
 
 import type { ExportKind } from './types';
 
@@ -87,10 +87,11 @@ export interface TableSection extends TitledSection, TableRows {
 
 export interface ChartSection extends TitledSection {
   type: 'chart';
-  series: ChartSeries;
+  series: WeightSeries;
   /** The chart in words, for screen readers. */
   description: string;
   formatDate: (date: LocalDate) => string;
+  describePoint: (point: WeightPoint) => { title: string; caption: string };
 }
 
 export interface DayGridSection extends TitledSection {
@@ -150,8 +151,4 @@ export function createTableRows<Item>(
       return formatRow(item, rowIndex);
     },
   };
-}
-
-export function joinParts(parts: readonly (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,5 +1,5 @@
 import { MAX_DIFFICULTY } from '@/constants/limits';
-import { formatWorkoutName } from '@/lib/program/names';
+import { formatDaysDone, formatWorkoutName } from '@/lib/program/names';
 import {
   getProgress,
   type DayState,
@@ -22,8 +22,6 @@ import {
 import {
   createPercentStatistic,
   createWorkoutCountStatistic,
-  formatDayCounts,
-  formatProgressSummary,
   formatWorkoutLabel,
 } from './sections/programProgress';
 import { createResultTable, getWorkoutId, groupResultsByWorkout } from './sections/worksheetResults';
@@ -67,7 +65,7 @@ function createCalendar(context: ReportContext, progress: ProgramProgress): Cale
       workoutNames: workouts.map((workout) => formatWorkoutName(getPerformedName(workout), context.t)),
       checkbox: createCheckbox(context, state),
     })),
-    caption: formatDayCounts(context, progress),
+    caption: formatDaysDone(progress, context.t),
   };
 }
 
@@ -146,7 +144,7 @@ export function createWorkoutsReport(
     ]),
     summary: range
       ? t('reports.summaries.workouts', { count: progress.workoutCount })
-      : formatProgressSummary(context, progress),
+      : formatDaysDone(progress, context.t),
     sections: [
       createStatistics(context, progress),
       range ? null : createCalendar(context, progress),

@@ -17,7 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useStores } from '@/hooks/useStores';
 import { getDatePart, getTimePart, toLocalDateTime } from '@/lib/dates/localDates';
-import { joinParts } from '@/lib/reports/model';
+import { joinDetails } from '@/lib/program/names';
 import type { ExportKind, ExportRecord } from '@/lib/reports/types';
 import { deleteExport, getExportFiles, loadExports } from '@/store/exports';
 import { printReportFiles } from '@/store/reportSharing';
@@ -37,7 +37,7 @@ const KIND_ICONS: Record<ExportKind, IconName> = {
 function ExportRow({ record, onPress }: { record: ExportRecord; onPress: () => void }): ReactElement {
   const { t, dates } = useLocalization();
   const createdAt = toLocalDateTime(new Date(record.createdAt));
-  const time = joinParts([
+  const time = joinDetails([
     dates.formatRelativeDate(getDatePart(createdAt)),
     dates.formatTime(getTimePart(createdAt)),
   ]);

@@ -6,7 +6,8 @@ import { Column, Divider, Row } from '@/components/Layout';
 import { StateIcon } from '@/components/StateIcon';
 import { TableRow } from '@/components/TableRow';
 import { spacing } from '@/constants/theme';
-import { joinParts, type Checkbox, type TableColumn, type TableSection } from '@/lib/reports/model';
+import { joinDetails } from '@/lib/program/names';
+import { type Checkbox, type TableColumn, type TableSection } from '@/lib/reports/model';
 
 interface RowTexts {
   label: string;
@@ -23,7 +24,7 @@ function splitCells(columns: readonly TableColumn[], cells: readonly string[]): 
   return {
     label,
     values,
-    details: joinParts(
+    details: joinDetails(
       details.map((cell) => (cell.detail === 'labeled' ? `${cell.label}\u00A0${cell.text}` : cell.text)),
     ),
     note: allCells.find(({ type }) => type === 'note')?.text ?? '',

@@ -1,3 +1,73 @@
-export function ReportsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+
+import { TabHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
+import { LoadingState, QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useQuery } from '@/hooks/useQuery';
+import { useLocalization, useUnits } from '@/hooks/useStores';
+import { loadReport } from '@/store/reports';
+import type { Stores, Topic } from '@/store/stores';
+
+import { EmptyReport } from './EmptyReport';
+import { ReportActions } from './ReportActions';
+import { ReportFilters } from './ReportFilters';
+import { ReportPreview } from './ReportPreview';
+import { useIsProlonged } from './useIsProlonged';
+import { useReportFilter } from './useReportFilter';
+
+const TOPICS: readonly Topic[] = ['programs', 'measurements', 'fitTests', 'weights', 'worksheets'];
+
+export function ReportsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const localization = useLocalization();
+  const units = useUnits();
+  const { filter, selection, changeFilter } = useReportFilter();
+  const load = useCallback(
+    (stores: Stores) => loadReport(stores, selection, localization, units),
+    [selection, localization, units],
+  );
+  const query = useQuery(TOPICS, load);
+  const loaded = query.status === 'ready' ? query.data : null;
+  const report = loaded?.report ?? null;
+  // After a change of selection, the previous report stays on screen unless the next one takes long.
+  const isWaiting = useIsProlonged(query.status === 'ready' && query.isStale);
+  const { t } = localization;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={t('reports.title')}
+          action={
+            <IconButton
+              icon="folder"
+              label={t('exports.title')}
+              onPress={() => navigation.navigate('Exports')}
+            />
+          }
+        />
+      }
+      footer={report && <ReportActions getReport={() => report} isDisabled={isWaiting} />}
+    >
+      <ReportPreview
+        report={isWaiting ? null : report}
+        header={
+          <ReportFilters
+            filter={filter}
+            programs={loaded?.programs ?? []}
+            hasPhotos={loaded?.hasPhotos ?? false}
+            onChange={changeFilter}
+          />
+        }
+        placeholder={
+          <QueryView query={query}>
+            {(data) => (isWaiting ? <LoadingState /> : <EmptyReport loaded={data} onChange={changeFilter} />)}
+          </QueryView>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,9 +1,10 @@
 import Mustache from 'mustache';
 
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
+import { joinDetails } from '@/lib/program/names';
 import type { Language } from '@/lib/settings/types';
 
-import { joinParts, type PhotosSection, type Report, type ReportSection } from '../model';
+import { type PhotosSection, type Report, type ReportSection } from '../model';
 import { renderChart } from './chart';
 import { LOGO_SVG, renderBars, renderDayGrid } from './graphics';
 import { REPORT_STYLES } from './styles';
@@ -150,7 +151,7 @@ export async function renderHtml(report: Report, options: HtmlOptions): Promise<
   return Mustache.render(PAGE_TEMPLATE, {
     ...options,
     title: report.title,
-    subtitle: joinParts([report.subtitle, report.summary]),
+    subtitle: joinDetails([report.subtitle, report.summary]),
     sectionsHtml,
   });
 }

@@ -1,13 +1,13 @@
 import type { LocalDate } from '@/lib/dates/localDates';
 import { roundQuantity } from '@/lib/numbers/numberFormat';
 import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
-import { formatScheduleName } from '@/lib/program/names';
+import { formatScheduleName, joinDetails } from '@/lib/program/names';
 import type { ExerciseProgress } from '@/lib/worksheet/bestResults';
 import { getDisplayWeight } from '@/lib/worksheet/setFormat';
 import type { CompletedSet } from '@/lib/worksheet/types';
 
 import type { ReportContext } from '../context';
-import { joinParts, type BarsSection, type CsvRow } from '../model';
+import { type BarsSection, type CsvRow } from '../model';
 import type { ChangeRow } from '../sections/changeTable';
 import { getComparedFigures } from './comparison';
 import type { JourneyNote } from './notes';
@@ -74,7 +74,7 @@ function createChangeRecords({ t }: ReportContext, section: string, row: ChangeR
 
 function createExerciseRecords({ t, units }: ReportContext, progress: ExerciseProgress): CsvRecord[] {
   const { exercise, first, best } = progress;
-  const item = joinParts([exercise.workoutName, exercise.name]);
+  const item = joinDetails([exercise.workoutName, exercise.name]);
 
   function createSetRecords(figure: string, set: CompletedSet): CsvRecord[] {
     const shared = { section: t('reports.sections.exercises'), item, figure, date: set.date };

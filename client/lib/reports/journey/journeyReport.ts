@@ -1,4 +1,4 @@
-import { formatWorkoutName } from '@/lib/program/names';
+import { formatDaysDone, formatWorkoutName } from '@/lib/program/names';
 import { getProgramRange } from '@/lib/program/programRecords';
 import type { WeightEntry } from '@/lib/weight/types';
 import { getExerciseProgress, type ExerciseProgress } from '@/lib/worksheet/bestResults';
@@ -14,12 +14,7 @@ import {
   findHeadlineChange,
 } from '../sections/measurementChanges';
 import { createPhotosSection } from '../sections/photos';
-import {
-  createPercentStatistic,
-  createWorkoutCountStatistic,
-  formatDayCounts,
-  formatProgressSummary,
-} from '../sections/programProgress';
+import { createPercentStatistic, createWorkoutCountStatistic } from '../sections/programProgress';
 import { createWeightChart } from '../sections/weightChanges';
 import { createComparisonTables } from './comparison';
 import { createJourneyCsvRows } from './journeyCsv';
@@ -63,7 +58,7 @@ function createOverview(
       title: t('reports.sections.programDays'),
       isCompact: weightStatistics !== null,
       states: progress.days.map(({ state }) => state),
-      caption: formatDayCounts(context, progress),
+      caption: formatDaysDone(progress, context.t),
     },
     createMeasurementChangeTable(context, changes.fields),
     createFitTestTable(context, tests),
@@ -112,9 +107,7 @@ export function createJourneyReport(
     kind: 'journey',
     title: context.t('reports.titles.journey'),
     subtitle: formatSubtitle(context, to < from ? [from] : [from, to]),
-    summary: headline
-      ? formatChangeSummary(context, headline)
-      : formatProgressSummary(context, outcome.progress),
+    summary: headline ? formatChangeSummary(context, headline) : formatDaysDone(outcome.progress, context.t),
     sections: [
       ...createOverview(context, records, outcome),
       includesPhotos ? createPhotosSection(context, days, MAX_PHOTO_COUNT) : null,

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@/lib/dates/localDates';
-import { getLastEntryDate, getProgress, type ProgramProgress } from '@/lib/program/progress';
+import { getLoggedRange, getProgress, type ProgramProgress } from '@/lib/program/progress';
 import type { Program, ProgramLog } from '@/lib/program/types';
 import { computeWeightStatistics, type WeightStatistics } from '@/lib/weight/statistics';
 import type { WeightEntry } from '@/lib/weight/types';
@@ -29,15 +29,13 @@ export interface ProgramOutcome {
 
 export function getProgramOutcome(context: ReportContext, records: ProgramRecords): ProgramOutcome {
   const { program, entries } = records.log;
-  const lastDate = getLastEntryDate(entries);
+  const { from, to } = getLoggedRange(records.log);
   const weightStatistics = computeWeightStatistics(records.weightEntries, context.units);
   const changes = getMeasurementChanges(context, records.days);
   return {
     program,
     progress: getProgress(records.log),
-    // A workout can be logged before a start date that is still ahead.
-    elapsedDayCount:
-      lastDate === null ? null : Math.max(1, countDaysBetween(program.startDate, lastDate) + 1),
+    elapsedDayCount: entries.length === 0 ? null : countDaysBetween(from, to) + 1,
     weightStatistics,
     changes: { ...changes, weight: getWeightChange(context, weightStatistics) ?? changes.weight },
     tests: getFitTestRows(context, records.fitTestHistory),

@@ -1,6 +1,8 @@
+import { getDatePart } from '@/lib/dates/localDates';
 import { formatQuantity } from '@/lib/numbers/numberFormat';
 import { WEIGHT_SYMBOLS, type Quantity, type Units } from '@/lib/numbers/quantities';
 import type { WeightStatistics } from '@/lib/weight/statistics';
+import { getEntryWeight } from '@/lib/weight/trend';
 import type { WeightEntry } from '@/lib/weight/types';
 import { createWeightSeries } from '@/lib/weight/weightSeries';
 
@@ -47,5 +49,9 @@ export function createWeightChart(
       latestDate: dates.formatFullDate(latest.date),
     }),
     formatDate: dates.formatDate,
+    describePoint: ({ entry }) => ({
+      title: formatWeightWithUnit(getEntryWeight(entry, units), units),
+      caption: dates.formatDate(getDatePart(entry.recordedAt)),
+    }),
   };
 }

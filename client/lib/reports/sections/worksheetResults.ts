@@ -1,9 +1,10 @@
+import { joinDetails } from '@/lib/program/names';
 import type { WorkoutKey } from '@/lib/program/types';
 import { formatSet } from '@/lib/worksheet/setFormat';
 import type { CompletedSet, Exercise, ExerciseResult } from '@/lib/worksheet/types';
 
 import type { ReportContext } from '../context';
-import { createTableRows, joinParts, type TableSection } from '../model';
+import { createTableRows, type TableSection } from '../model';
 import { formatWorkoutLabel } from './programProgress';
 
 export interface ExerciseSets {
@@ -50,15 +51,16 @@ export function createResultTable(
     ],
     ...createTableRows(rows, ({ exercise, sets, startsWorkout }) => {
       const [firstSet] = sets;
+      const hasWeights = sets.some(({ weight }) => weight !== null);
       return {
         groupTitle:
           startsWorkout && firstSet
-            ? joinParts([
+            ? joinDetails([
                 formatWorkoutLabel(context, firstSet.dayIndex, exercise.workoutName),
                 dates.formatDate(firstSet.date),
               ])
             : undefined,
-        cells: [exercise.name, sets.map((set) => formatSet(set, units)).join('\n')],
+        cells: [exercise.name, sets.map((set) => formatSet(set, units)).join(hasWeights ? '\n' : ', ')],
       };
     }),
   };

@@ -1,17 +1,20 @@
+import { MAX_SET_COUNT } from '@/constants/limits';
 import {
   insertExercises,
   selectExercise,
   selectExercises,
   updateExercise,
 } from '@/database/repositories/exercises';
-import { selectBestSets, selectFirstSet, selectLatestSets } from '@/database/repositories/setHistory';
-import { findBestSet } from '@/lib/worksheet/bestResults';
-import { findExerciseByName } from '@/lib/worksheet/exerciseList';
-import { getExerciseSessions } from '@/lib/worksheet/sessions';
+import { selectEarliestBestSets, selectFirstSet, selectLatestSets } from '@/database/repositories/setHistory';
+import { findBestSet, isBetterSet } from '@/lib/worksheet/bestResults';
+import { findExerciseByName, normalizeExerciseValues } from '@/lib/worksheet/exerciseList';
+import { groupSessions } from '@/lib/worksheet/sessions';
 import type { Exercise, ExerciseHistory, ExerciseValues } from '@/lib/worksheet/types';
 
 import { commitChange } from './revisions';
 import type { Stores } from './stores';
+
+const CHART_SESSION_COUNT = 50;
 
 /** In list order, hidden ones included. */
 export function loadExercises(stores: Stores, workoutName: string): Promise<Exercise[]> {
@@ -22,7 +25,11 @@ export function loadExercises(stores: Stores, workoutName: string): Promise<Exer
 export function addExercise(stores: Stores, workoutName: string, values: ExerciseValues): Promise<void> {
   return commitChange(stores, ['worksheets'], async (runner) => {
     const exercises = await selectExercises(runner, workoutName);
-    const fields = { ...values, sortIndex: (exercises.at(-1)?.sortIndex ?? -1) + 1, isHidden: false };
+    const fields = {
+      ...normalizeExerciseValues(values),
+      sortIndex: (exercises.at(-1)?.sortIndex ?? -1) + 1,
+      isHidden: false,
+    };
     const existing = findExerciseByName(exercises, values.name);
     if (existing) await updateExercise(runner, existing.id, fields);
     else await insertExercises(runner, [{ ...fields, id: stores.services.ids.createId(), workoutName }]);
@@ -30,7 +37,9 @@ export function addExercise(stores: Stores, workoutName: string, values: Exercis
 }
 
 export function editExercise(stores: Stores, exerciseId: string, values: ExerciseValues): Promise<void> {
-  return commitChange(stores, ['worksheets'], (runner) => updateExercise(runner, exerciseId, values));
+  return commitChange(stores, ['worksheets'], (runner) =>
+    updateExercise(runner, exerciseId, normalizeExerciseValues(values)),
+  );
 }
 
 export function setExerciseHidden(stores: Stores, exerciseId: string, isHidden: boolean): Promise<void> {
@@ -50,22 +59,25 @@ export function moveExercise(stores: Stores, { id, workoutName }: Exercise, offs
   });
 }
 
-/** Reads the latest `setLimit` sets, and the first and best set of the whole history. */
+/** Reads the latest `sessionCount` sessions, those of the chart, and the first and best set of all. */
 export function loadExerciseHistory(
   stores: Stores,
   exerciseId: string,
-  setLimit: number,
+  sessionCount: number,
 ): Promise<ExerciseHistory> {
   return stores.database.read(async (runner) => {
-    const sets = await selectLatestSets(runner, { exerciseId }, setLimit);
+    // Enough sets for one session more than is needed, which tells whether there are more.
+    const limit = (Math.max(sessionCount, CHART_SESSION_COUNT) + 1) * MAX_SET_COUNT;
+    const sessions = groupSessions(await selectLatestSets(runner, { exerciseId }, limit));
     const first = await selectFirstSet(runner, exerciseId);
-    const bestSets = await selectBestSets(runner, { exerciseId });
+    const best = findBestSet(await selectEarliestBestSets(runner, exerciseId));
     return {
       exercise: await selectExercise(runner, exerciseId),
-      sessions: getExerciseSessions(sets, exerciseId),
-      hasMore: sets.length === setLimit,
+      sessions: sessions.slice(0, sessionCount),
+      hasMore: sessions.length > sessionCount,
+      chartSessions: sessions.slice(0, CHART_SESSION_COUNT),
       first,
-      best: first && findBestSet([first, ...bestSets]),
+      personalBest: first && best && isBetterSet(best, first) ? best : null,
     };
   });
 }

@@ -60,11 +60,11 @@ export function loadWorksheet(stores: Stores, target: WorksheetTarget): Promise<
   });
 }
 
-/** Reads no history, so `personalBestCount` is not available. */
+/** Reads no history. */
 export async function loadWorksheetProgress(
   stores: Stores,
   target: WorksheetTarget,
-): Promise<Omit<WorksheetProgress, 'personalBestCount'>> {
+): Promise<WorksheetProgress> {
   const ownResults = await stores.database.read((runner) => readOwnResults(runner, target));
   return getWorksheetProgress(getSetRows({ ...ownResults, earlierSets: [], earlierBestSets: [] }));
 }

@@ -1,6 +1,7 @@
-import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import { countDaysBetween } from '@/lib/dates/localDates';
 import { UNIT_SYSTEMS } from '@/lib/numbers/quantities';
 import type { WorkoutKey } from '@/lib/program/types';
 import type { CompletedSet, ResultTimestamp } from '@/lib/worksheet/types';
@@ -10,7 +11,7 @@ import { matchWorkoutKey } from '../matchWorkoutKey';
 import { exercises, setResults } from '../schema/worksheet';
 
 /** Selects the sets of one exercise, or of each exercise of a workout. */
-export type HistoryScope =
+type HistoryScope =
   { exerciseId: string } | { workoutName: string; earlierThan?: WorkoutKey & ResultTimestamp };
 
 interface Ranking {
@@ -22,12 +23,14 @@ interface Ranking {
 
 const candidate = alias(setResults, 'candidate');
 const candidateRowId = sql`${candidate}.rowid`;
+const OLDEST_FIRST = [asc(candidate.date), asc(candidate.createdAt), asc(candidateRowId)];
 
 function matchEarlier(scope: HistoryScope): SQL | undefined {
   const bound = 'earlierThan' in scope ? scope.earlierThan : undefined;
   if (!bound) return undefined;
   return and(
-    sql`(${candidate.date}, ${candidate.createdAt}) <= (${bound.date}, ${bound.createdAt})`,
+    // Without the unary plus, SQLite finds the best set through the date index and sorts the whole history.
+    sql`(+${candidate.date}, +${candidate.createdAt}) <= (${bound.date}, ${bound.createdAt})`,
     not(matchWorkoutKey(candidate, bound)),
   );
 }
@@ -70,18 +73,30 @@ export function selectLatestSets(
 }
 
 export async function selectFirstSet(runner: QueryRunner, exerciseId: string): Promise<CompletedSet | null> {
-  const order = [sql`${candidate.date}, ${candidate.createdAt}, ${candidateRowId}`];
-  const [firstSet] = await selectRankedSets(runner, { exerciseId }, { order, limit: 1 });
+  const [firstSet] = await selectRankedSets(runner, { exerciseId }, { order: OLDEST_FIRST, limit: 1 });
   return firstSet ?? null;
 }
 
 /** Each exercise's heaviest set with the most reps, once per unit system. Sets of 0 reps are left out. */
-export async function selectBestSets(runner: QueryRunner, scope: HistoryScope): Promise<CompletedSet[]> {
-  const order = [desc(candidate.weight), desc(candidate.reps)];
+export async function selectBestSets(
+  runner: QueryRunner,
+  scope: HistoryScope,
+  tieOrder: SQL[] = [],
+): Promise<CompletedSet[]> {
+  const order = [desc(candidate.weight), desc(candidate.reps), ...tieOrder];
   const bestSets: CompletedSet[] = [];
   for (const units of UNIT_SYSTEMS) {
     const filter = and(eq(candidate.units, units), gt(candidate.reps, 0));
     bestSets.push(...(await selectRankedSets(runner, scope, { filter, order, limit: 1 })));
   }
   return bestSets;
+}
+
+/** As `selectBestSets`, with the earliest of equal sets. Oldest first. */
+export async function selectEarliestBestSets(
+  runner: QueryRunner,
+  exerciseId: string,
+): Promise<CompletedSet[]> {
+  const bestSets = await selectBestSets(runner, { exerciseId }, OLDEST_FIRST);
+  return bestSets.sort((left, right) => countDaysBetween(right.date, left.date));
 }

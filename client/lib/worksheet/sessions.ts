@@ -1,19 +1,21 @@
 import type { WorkoutKey } from '@/lib/program/types';
 
-import type { CompletedSet, ExerciseSession } from './types';
+import type { CompletedSet, SetSession } from './types';
 
-function getSessionId({ programId, dayIndex, workoutIndex }: WorkoutKey): string {
+export function getSessionId({ programId, dayIndex, workoutIndex }: WorkoutKey): string {
   return `${programId}/${dayIndex}/${workoutIndex}`;
 }
 
-/** Groups the sets of `exerciseId` by workout. `sets` is newest first, and so is the return value. */
-export function getExerciseSessions(sets: readonly CompletedSet[], exerciseId: string): ExerciseSession[] {
-  const sessionsById = new Map<string, ExerciseSession>();
-  for (const set of sets.filter((candidate) => candidate.exerciseId === exerciseId)) {
+/** Groups sets by their workout key. `sets` is newest first, and so is the return value. */
+export function groupSessions(sets: readonly CompletedSet[]): SetSession[] {
+  const sessionsById = new Map<string, SetSession>();
+  for (const set of sets) {
     const id = getSessionId(set);
     const session = sessionsById.get(id) ?? { id, date: set.date, sets: [] };
-    session.sets = [...session.sets, set].sort((left, right) => left.setIndex - right.setIndex);
+    session.sets.push(set);
     sessionsById.set(id, session);
   }
-  return [...sessionsById.values()];
+  const sessions = [...sessionsById.values()];
+  for (const session of sessions) session.sets.sort((left, right) => left.setIndex - right.setIndex);
+  return sessions;
 }

@@ -42,8 +42,8 @@ export type CompletedSet = SetResult & SetValues;
 /** A position in the order of results: by `date`, then by `createdAt`. */
 export type ResultTimestamp = Pick<SetResult, 'date' | 'createdAt'>;
 
-/** One exercise's completed sets in one workout, in set order. */
-export interface ExerciseSession {
+/** Completed sets that share a workout key, in set order. */
+export interface SetSession {
   id: string;
   date: LocalDate;
   sets: CompletedSet[];
@@ -68,9 +68,11 @@ export interface Worksheet {
 export interface ExerciseHistory {
   exercise: Exercise;
   /** Newest first. */
-  sessions: ExerciseSession[];
+  sessions: SetSession[];
   hasMore: boolean;
+  /** The latest sessions, newest first, however many `sessions` holds. */
+  chartSessions: SetSession[];
   first: CompletedSet | null;
-  /** Equals `first` when no later set beat it. */
-  best: CompletedSet | null;
+  /** The earliest set that no other beats. Null when that is `first`. */
+  personalBest: CompletedSet | null;
 }

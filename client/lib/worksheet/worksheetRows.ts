@@ -1,5 +1,5 @@
 import { findBestSet, isBetterSet } from './bestResults';
-import { getExerciseSessions } from './sessions';
+import { groupSessions } from './sessions';
 import type { CompletedSet, Exercise, ResultTimestamp, SetResult, Worksheet } from './types';
 
 /** One set of one exercise. */
@@ -25,18 +25,20 @@ export function isCompletedSet(result: SetResult | null): result is CompletedSet
   return result !== null && result.reps !== null;
 }
 
+function filterByExercise<Result extends SetResult>(results: readonly Result[], { id }: Exercise): Result[] {
+  return results.filter(({ exerciseId }) => exerciseId === id);
+}
+
 /** A logged set keeps its row after the exercise is removed or given fewer sets. */
 function countSets(exercise: Exercise, results: readonly SetResult[]): number {
-  const loggedCounts = results
-    .filter(({ exerciseId }) => exerciseId === exercise.id)
-    .map(({ setIndex }) => setIndex + 1);
+  const loggedCounts = filterByExercise(results, exercise).map(({ setIndex }) => setIndex + 1);
   return Math.max(exercise.isHidden ? 0 : exercise.setCount, ...loggedCounts);
 }
 
 function getExerciseRows(worksheet: Worksheet, exercise: Exercise, exerciseNumber: number): SetRow[] {
-  const results = worksheet.results.filter(({ exerciseId }) => exerciseId === exercise.id);
-  const lastSets = getExerciseSessions(worksheet.earlierSets, exercise.id)[0]?.sets ?? [];
-  const bestSets = worksheet.earlierBestSets.filter(({ exerciseId }) => exerciseId === exercise.id);
+  const results = filterByExercise(worksheet.results, exercise);
+  const lastSets = groupSessions(filterByExercise(worksheet.earlierSets, exercise))[0]?.sets ?? [];
+  const bestSets = filterByExercise(worksheet.earlierBestSets, exercise);
   const setCount = countSets(exercise, results);
   const precedingSets: CompletedSet[] = [];
 
@@ -101,7 +103,6 @@ export interface WorksheetProgress {
   setCount: number;
   /** Logged or skipped. */
   recordedSetCount: number;
-  personalBestCount: number;
 }
 
 export function getWorksheetProgress(rows: readonly SetRow[]): WorksheetProgress {
@@ -109,6 +110,9 @@ export function getWorksheetProgress(rows: readonly SetRow[]): WorksheetProgress
     exerciseCount: rows.at(-1)?.exerciseNumber ?? 0,
     setCount: rows.length,
     recordedSetCount: rows.filter(({ result }) => result !== null).length,
-    personalBestCount: rows.filter(({ isPersonalBest }) => isPersonalBest).length,
   };
+}
+
+export function countPersonalBests(rows: readonly SetRow[]): number {
+  return rows.filter(({ isPersonalBest }) => isPersonalBest).length;
 }

@@ -1,0 +1,159 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/lib/settings/types';
+
+import { openTab, pressButton, waitForText } from '../support/navigation';
+import type { ScreenState } from '../support/screenState';
+
+/** Days of `mid-program`. */
+const DAYS = { twoSets: 18, finished: 29, withoutList: 34, eccentricUpper: 36 };
+
+async function openWorksheet(page: Page, t: Translate, dayIndex = DAYS.eccentricUpper): Promise<void> {
+  await openTab(page, t('tabs.Schedule'));
+  await pressButton(page, `${t('program.day', { dayIndex })},`);
+  await pressButton(page, new RegExp(`^${t('worksheet.title')}`));
+}
+
+async function logTwoSets(page: Page, t: Translate): Promise<void> {
+  await openWorksheet(page, t);
+  await pressButton(page, t('worksheet.reps.increase'));
+  const logButtonName = new RegExp(`^${t('worksheet.log', { result: '\\d' })}`);
+  await pressButton(page, logButtonName);
+  await pressButton(page, logButtonName);
+  await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 3 }));
+}
+
+async function openMenuItem(page: Page, t: Translate, label: string): Promise<void> {
+  await openWorksheet(page, t);
+  await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 1 }));
+  await pressButton(page, t('common.more'));
+  await pressButton(page, label);
+}
+
+async function openExerciseList(page: Page, t: Translate): Promise<void> {
+  await openMenuItem(page, t, t('worksheet.list.open'));
+  await waitForText(page, t('worksheet.list.hint'));
+}
+
+async function openExerciseForm(page: Page, t: Translate): Promise<void> {
+  await openExerciseList(page, t);
+  await pressButton(page, /^Military Press/);
+  await waitForText(page, t('worksheet.list.remove'));
+}
+
+async function openHistory(page: Page, t: Translate): Promise<void> {
+  await logTwoSets(page, t);
+  await pressButton(page, t('worksheet.history.open', { name: 'Military Press' }));
+  await waitForText(page, t('worksheet.history.results'));
+}
+
+export const states: ScreenState[] = [
+  { name: 'in-progress', scenario: 'mid-program', open: logTwoSets },
+  {
+    name: 'first-time',
+    scenario: 'day-1',
+    open: async (page, t) => {
+      await pressButton(page, t('worksheet.open'));
+      await pressButton(page, t('common.skip'));
+      await pressButton(page, 'Balance Arch Press');
+      await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 9 }));
+    },
+  },
+  {
+    name: 'invalid-weight',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await logTwoSets(page, t);
+      await pressButton(page, /^[\d.]+ lb$/);
+      await page.getByRole('textbox', { name: t('worksheet.weight.label') }).fill('22,5');
+      await waitForText(page, t('common.numberErrors.comma'));
+    },
+  },
+  {
+    name: 'finished',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openWorksheet(page, t, DAYS.finished);
+      await waitForText(page, t('worksheet.reopenHint'));
+    },
+  },
+  {
+    name: 'reopened-set',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openWorksheet(page, t, DAYS.twoSets);
+      await pressButton(page, 'Standard Push-Up');
+      await waitForText(page, t('worksheet.clear'));
+    },
+  },
+  {
+    name: 'empty',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openWorksheet(page, t, DAYS.withoutList);
+      await waitForText(page, t('worksheet.empty.title'));
+    },
+  },
+  {
+    name: 'read-error',
+    scenario: 'mid-program',
+    failReads: 'set_results',
+    open: async (page, t) => {
+      await openWorksheet(page, t);
+      await waitForText(page, t('common.readError.message'));
+    },
+  },
+  {
+    name: 'menu',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await logTwoSets(page, t);
+      await pressButton(page, t('common.more'));
+      await waitForText(page, t('worksheet.finishEarly'));
+    },
+  },
+  { name: 'exercise-list', scenario: 'mid-program', open: openExerciseList },
+  { name: 'exercise-form', scenario: 'mid-program', open: openExerciseForm },
+  {
+    name: 'exercise-removed',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openExerciseForm(page, t);
+      await pressButton(page, t('worksheet.list.remove'));
+      await page.getByTestId('confirm-dialog').getByRole('button').first().click();
+      await page
+        .getByRole('button', { name: t('worksheet.list.restore', { name: 'Military Press' }) })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'exercise-name-missing',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openExerciseList(page, t);
+      await pressButton(page, t('worksheet.list.add'));
+      await waitForText(page, t('worksheet.list.kind'));
+      await pressButton(page, t('common.save'));
+      await waitForText(page, t('worksheet.list.nameRequired'));
+    },
+  },
+  { name: 'history', scenario: 'mid-program', open: openHistory },
+  { name: 'history-ten-years', scenario: 'ten-years', open: openHistory },
+  {
+    name: 'history-empty',
+    scenario: 'day-1',
+    open: async (page, t) => {
+      await pressButton(page, t('worksheet.open'));
+      await pressButton(page, t('worksheet.history.open', { name: '' }));
+      await waitForText(page, t('worksheet.history.emptyTitle'));
+    },
+  },
+  {
+    name: 'print',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openMenuItem(page, t, t('worksheet.report.open'));
+      await waitForText(page, t('worksheet.report.description'));
+    },
+  },
+];

@@ -38,7 +38,10 @@ async function createHistory(dates) {
 describe('saveFitTest', () => {
   it('keeps the order of the results, with 0 and blanks', async () => {
     const stores = await createHistory([]);
-    await saveResults(stores, '2026-12-05', [[PUSH_UPS, 0], [PLANK, null]]);
+    await saveResults(stores, '2026-12-05', [
+      [PUSH_UPS, 0],
+      [PLANK, null],
+    ]);
     expect((await loadHistory(stores)).fitTests[0].results).toEqual([
       { definitionId: 'pushUps', value: 0 },
       { definitionId: 'plank', value: null },
@@ -98,7 +101,12 @@ describe('readFitTestHistory', () => {
 describe('readProgramFitTestHistory', () => {
   it('begins with the last fit test of the previous program', async () => {
     const stores = await createHistory(['2026-10-01', '2026-12-28']);
-    await startProgram(stores, { scheduleId: 'lean', bonus: false, startDate: '2027-01-01', firstDayIndex: 1 });
+    await startProgram(stores, {
+      scheduleId: 'lean',
+      bonus: false,
+      startDate: '2027-01-01',
+      firstDayIndex: 1,
+    });
     await saveResults(stores, '2027-01-09', [[PUSH_UPS, 30]]);
     const { program } = stores.program.getState().log;
     const { fitTests } = await stores.database.read((runner) => readProgramFitTestHistory(runner, program));

@@ -16,6 +16,7 @@ import {
   upsertFitTest,
 } from '@/database/repositories/fitTests';
 import type { DateRange, LocalDate } from '@/lib/dates/localDates';
+import type { FitTestFormData } from '@/lib/fitTests/formRows';
 import type { FitTestHistory } from '@/lib/fitTests/results';
 import type { FitTest, FitTestDefinition } from '@/lib/fitTests/types';
 import type { Units } from '@/lib/numbers/quantities';
@@ -32,13 +33,6 @@ export interface FitTestValues {
   units: Units;
   /** At least one, in the form's order. */
   results: { definition: FitTestDefinition; value: number | null }[];
-}
-
-export interface FitTestFormData {
-  /** Null for a new fit test. */
-  fitTest: FitTest | null;
-  previousFitTest: FitTest | null;
-  definitions: FitTestDefinition[];
 }
 
 export interface FitTestPage {

@@ -30,7 +30,11 @@ export async function loadWeightPage(stores: Stores, rowCount: number, units: Un
 }
 
 /** Returns null for an empty diary. */
-export function loadWeightStatus(stores: Stores, units: Units, today: LocalDate): Promise<WeightStatus | null> {
+export function loadWeightStatus(
+  stores: Stores,
+  units: Units,
+  today: LocalDate,
+): Promise<WeightStatus | null> {
   return stores.database.read(async (runner) => {
     const latestEntry = await selectLatestWeightEntry(runner);
     if (!latestEntry) return null;

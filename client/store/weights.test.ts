@@ -25,7 +25,12 @@ async function addWeights(stores, weightsByTime, units = 'imperial') {
 /** The current program starts on 2027-01-01. */
 async function createDiary(weightsByTime) {
   const { stores } = await createTestStores({ now: `${TODAY}T09:00` });
-  await startProgram(stores, { scheduleId: 'classic', bonus: false, startDate: '2027-01-01', firstDayIndex: 1 });
+  await startProgram(stores, {
+    scheduleId: 'classic',
+    bonus: false,
+    startDate: '2027-01-01',
+    firstDayIndex: 1,
+  });
   await addWeights(stores, weightsByTime);
   return stores;
 }
@@ -39,7 +44,9 @@ describe('loadWeightPage', () => {
     const stores = await createDiary({ '2027-01-08T07:00': 180 });
     await addWeights(stores, { '2027-01-09T07:00': 80 }, 'metric');
     const { rows } = await loadWeightPage(stores, 10, 'imperial');
-    expect(rows.map(({ weight, change }) => [formatQuantity(weight), change && formatChange(change)])).toEqual([
+    expect(
+      rows.map(({ weight, change }) => [formatQuantity(weight), change && formatChange(change)]),
+    ).toEqual([
       ['176.4', '−3.6'],
       ['180.0', null],
     ]);

@@ -19,7 +19,10 @@ function formatComparisons(fitTests) {
 
 describe('compareTestResults', () => {
   it('counts 0 as a result', () => {
-    const fitTests = [createFitTest('2026-12-05', { pullUps: 0 }), createFitTest('2027-03-10', { pullUps: 7 })];
+    const fitTests = [
+      createFitTest('2026-12-05', { pullUps: 0 }),
+      createFitTest('2027-03-10', { pullUps: 7 }),
+    ];
     expect(formatComparisons(fitTests)).toEqual([['pullUps', '0', '7', '+7']]);
   });
 

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/lib/dates/localDates';
 import { getChange, type Quantity, type Units } from '@/lib/numbers/quantities';
 
 import { getEntryWeight } from './trend';
@@ -22,4 +23,16 @@ export function createDiaryRows(entries: readonly WeightEntry[], units: Units): 
 
 export function getFirstLine(note: string): string {
   return note.trim().split(/\r?\n/, 1).join();
+}
+
+/** `key` is the first date of the month. `rows` is newest first, and so are the months. */
+export function groupRowsByMonth(rows: readonly DiaryRow[]): { key: LocalDate; data: DiaryRow[] }[] {
+  const months: { key: LocalDate; data: DiaryRow[] }[] = [];
+  for (const row of rows) {
+    const key = `${row.entry.recordedAt.slice(0, 7)}-01`;
+    const month = months.at(-1);
+    if (month?.key === key) month.data.push(row);
+    else months.push({ key, data: [row] });
+  }
+  return months;
 }

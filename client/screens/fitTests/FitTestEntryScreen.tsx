@@ -1,3 +1,111 @@
-export function FitTestEntryScreen(): null {
-  return null;
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FormScreen } from '@/components/FormScreen';
+import { StackHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useQuery } from '@/hooks/useQuery';
+import { useLocalization, useStores, useUnits } from '@/hooks/useStores';
+import { createInitialRows, parseRows, type FitTestFormData } from '@/lib/fitTests/formRows';
+import type { RootScreenProps } from '@/navigation/routes';
+import { getToday } from '@/store/environment';
+import { deleteFitTest, loadFitTestFormData, saveFitTest } from '@/store/fitTests';
+import type { Stores } from '@/store/stores';
+
+import { ResultsEditor } from './ResultsEditor';
+
+function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
+  const { t } = useLocalization();
+  const stores = useStores();
+  const { askConfirmation } = useFeedback();
+  const displayUnits = useUnits();
+  const { fitTest } = data;
+  const units = fitTest?.units ?? displayUnits;
+
+  const [initial] = useState(() => ({
+    date: fitTest?.date ?? getToday(stores),
+    rows: createInitialRows(data),
+  }));
+  const [date, setDate] = useState(initial.date);
+  const [rows, setRows] = useState(initial.rows);
+  const { submitForm, isSubmitting } = useFormSubmit(
+    JSON.stringify({ date, rows }) !== JSON.stringify(initial),
+  );
+  const results = parseRows(rows);
+
+  function saveForm(): void {
+    if (!results) return;
+    submitForm(() => saveFitTest(stores, fitTest, { date, units, results }), {
+      message: t('fitTests.form.saved'),
+    });
+  }
+
+  async function confirmDelete(fitTestId: string): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('fitTests.form.deleteTitle'),
+      message: t('fitTests.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      submitForm(() => deleteFitTest(stores, fitTestId), { message: t('fitTests.form.deleted') });
+  }
+
+  return (
+    <FormScreen
+      title={t('fitTests.form.title')}
+      headerAction={
+        fitTest && (
+          <IconButton
+            icon="trash-2"
+            label={t('common.delete')}
+            onPress={() => void confirmDelete(fitTest.id)}
+          />
+        )
+      }
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isDisabled={!results}
+          isBusy={isSubmitting}
+          onPress={saveForm}
+        />
+      }
+    >
+      <RowGroup>
+        <DateTimeField
+          mode="date"
+          appearance="row"
+          label={t('common.date')}
+          value={date}
+          onChange={setDate}
+        />
+      </RowGroup>
+      <ResultsEditor data={data} units={units} rows={rows} onChange={setRows} />
+      <AppText variant="caption" align="center">
+        {t('fitTests.form.hint')}
+      </AppText>
+    </FormScreen>
+  );
+}
+
+export function FitTestEntryScreen({ route }: RootScreenProps<'FitTestEntry'>): ReactElement {
+  const { t } = useLocalization();
+  const fitTestId = route.params?.fitTestId;
+  const loadData = useCallback((stores: Stores) => loadFitTestFormData(stores, fitTestId), [fitTestId]);
+  const query = useQuery([], loadData);
+  const header = <StackHeader title={t('fitTests.form.title')} exit="close" />;
+  return (
+    <QueryView query={query} renderFrame={(state) => <Screen header={header}>{state}</Screen>}>
+      {(data) => <FitTestForm data={data} />}
+    </QueryView>
+  );
 }

@@ -1,3 +1,115 @@
-export function WeightGoalScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { NumberField } from '@/components/fields/NumberField';
+import { FormScreen } from '@/components/FormScreen';
+import { StackHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useQuery } from '@/hooks/useQuery';
+import { useLocalization, useSettings, useStores } from '@/hooks/useStores';
+import { parseNumberInput, toInputText } from '@/lib/numbers/numberInput';
+import { getChange, WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
+import { createGoal } from '@/lib/weight/goal';
+import { getEntryWeight } from '@/lib/weight/trend';
+import type { WeightEntry } from '@/lib/weight/types';
+import { formatWeight, formatWeightChange } from '@/lib/weight/weightFormat';
+import { saveSettings } from '@/store/settings';
+import type { Stores } from '@/store/stores';
+import { loadLatestWeightEntry } from '@/store/weights';
+
+async function loadReferenceEntry(stores: Stores): Promise<WeightEntry> {
+  const latestEntry = await loadLatestWeightEntry(stores);
+  if (!latestEntry) throw new Error('A goal needs a weight entry to derive its direction from');
+  return latestEntry;
+}
+
+function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
+  const { t } = useLocalization();
+  const stores = useStores();
+  const { askConfirmation } = useFeedback();
+  const settings = useSettings();
+  const [savedGoal] = useState(settings.weightGoal);
+  const units = savedGoal?.units ?? settings.units;
+  const initialText = toInputText(savedGoal?.weight ?? null);
+  const [text, setText] = useState(initialText);
+  const { submitForm, isSubmitting } = useFormSubmit(text !== initialText);
+  const weight = parseNumberInput(text).value;
+
+  function saveGoal(): void {
+    if (weight === null) return;
+    // An unchanged goal keeps its direction, so that one already passed stays reached.
+    const weightGoal = weight === savedGoal?.weight ? savedGoal : createGoal(weight, units, latestEntry);
+    submitForm(() => saveSettings(stores, { weightGoal }), { message: t('weight.goal.saved') });
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('weight.goal.deleteTitle'),
+      message: t('weight.goal.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      submitForm(() => saveSettings(stores, { weightGoal: null }), { message: t('weight.goal.deleted') });
+  }
+
+  function describeDistance(): string {
+    const latestWeight = getEntryWeight(latestEntry, units);
+    const latest = formatWeight(latestWeight, units);
+    if (weight === null) return t('weight.goal.latest', { latest });
+    const change = getChange(latestWeight, { value: weight, isApproximate: false });
+    return t('weight.goal.distance', { change: formatWeightChange(change, units), latest });
+  }
+
+  return (
+    <FormScreen
+      title={t('weight.goal.title')}
+      headerAction={
+        savedGoal && (
+          <IconButton icon="trash-2" label={t('common.delete')} onPress={() => void confirmDelete()} />
+        )
+      }
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isDisabled={weight === null}
+          isBusy={isSubmitting}
+          onPress={saveGoal}
+        />
+      }
+    >
+      <Card>
+        <NumberField
+          autoFocus
+          isRequired
+          size="large"
+          label={t('weight.goal.label')}
+          unit={WEIGHT_SYMBOLS[units]}
+          value={text}
+          onChangeText={setText}
+        />
+        <AppText variant="caption">{describeDistance()}</AppText>
+      </Card>
+      <Banner icon="flag" title={t('weight.goal.helpTitle')} message={t('weight.goal.helpMessage')} />
+    </FormScreen>
+  );
+}
+
+export function WeightGoalScreen(): ReactElement {
+  const { t } = useLocalization();
+  const query = useQuery([], loadReferenceEntry);
+  const header = <StackHeader title={t('weight.goal.title')} exit="close" />;
+  return (
+    <QueryView query={query} renderFrame={(state) => <Screen header={header}>{state}</Screen>}>
+      {(latestEntry) => <GoalForm latestEntry={latestEntry} />}
+    </QueryView>
+  );
 }

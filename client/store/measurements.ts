@@ -6,12 +6,14 @@ import {
   selectPrecedingDays,
   selectProgramMeasurementDays,
 } from '@/database/repositories/measurementDays';
-import type { DateRange } from '@/lib/dates/localDates';
+import { addDays, type DateRange } from '@/lib/dates/localDates';
 import { pairWithPreviousDays, type DayPair } from '@/lib/measurements/changes';
 import type { MeasurementDay } from '@/lib/measurements/types';
 import { addBaseline } from '@/lib/program/programRecords';
 import type { Program } from '@/lib/program/types';
+import { getRangeStart, type ChartRange } from '@/lib/weight/chartRanges';
 
+import { getToday } from './environment';
 import type { Stores } from './stores';
 
 export interface MeasurementPage {
@@ -61,4 +63,13 @@ export function loadMeasurementPage(stores: Stores, rowCount: number): Promise<M
       hasMore: precedingDays.length > 0,
     };
   });
+}
+
+/** Oldest first. */
+export function loadChartDays(stores: Stores, range: ChartRange): Promise<MeasurementDay[]> {
+  if (range === 'program') return loadCurrentMeasurementDays(stores);
+  if (range === 'all') return loadMeasurementDays(stores);
+  const today = getToday(stores);
+  // Travel to an earlier time zone can leave a day dated tomorrow.
+  return loadMeasurementDays(stores, { from: getRangeStart(range, today), to: addDays(today, 1) });
 }

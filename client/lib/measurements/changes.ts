@@ -23,7 +23,7 @@ export interface OverallChange extends MeasurementChange {
   fields: TapeField[];
 }
 
-export interface DayGroup {
+interface DayGroup {
   fields: TapeField[];
   days: MeasurementDay[];
 }
@@ -85,7 +85,7 @@ function groupByTapeFields(days: readonly MeasurementDay[]): DayGroup[] {
 }
 
 /** Among the groups of two or more days, the one with the most fields, then the most recent. */
-export function findOverallGroup(days: readonly MeasurementDay[]): DayGroup | null {
+function findOverallGroup(days: readonly MeasurementDay[]): DayGroup | null {
   const groups = groupByTapeFields(days).filter((group) => group.days.length >= 2);
   const maxFieldCount = Math.max(...groups.map(({ fields }) => fields.length));
   return groups.find(({ fields }) => fields.length === maxFieldCount) ?? null;
@@ -97,6 +97,11 @@ export function getOverallChange(days: readonly MeasurementDay[], units: Units):
   if (!group) return null;
   const change = getReadingsChange(getReadings(group.days, 'total', units));
   return change && { ...change, fields: group.fields };
+}
+
+/** The days whose totals a chart can join: those of the overall change, or else the latest with a total. */
+export function findComparableDays(days: readonly MeasurementDay[]): DayGroup | null {
+  return findOverallGroup(days) ?? groupByTapeFields(days)[0] ?? null;
 }
 
 export function pairWithPreviousDays(days: readonly MeasurementDay[]): DayPair[] {

@@ -1,3 +1,45 @@
-export function MeasurementChartScreen(): null {
-  return null;
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StackHeader } from '@/components/Headers';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { spacing } from '@/constants/theme';
+import { useQuery } from '@/hooks/useQuery';
+import { useCurrentLog, useLocalization } from '@/hooks/useStores';
+import { getAvailableRanges, type ChartRange } from '@/lib/weight/chartRanges';
+import type { RootScreenProps } from '@/navigation/routes';
+import { loadChartDays } from '@/store/measurements';
+import type { Stores } from '@/store/stores';
+
+import { MetricHistory } from './MetricHistory';
+
+export function MeasurementChartScreen({ route }: RootScreenProps<'MeasurementChart'>): ReactElement {
+  const metric = route.params.field;
+  const { t } = useLocalization();
+  const ranges = getAvailableRanges(useCurrentLog() !== null);
+  const [range, setRange] = useState<ChartRange>('year');
+  const query = useQuery(
+    ['measurements'],
+    useCallback((stores: Stores) => loadChartDays(stores, range), [range]),
+  );
+
+  return (
+    <Screen header={<StackHeader title={t(`measurements.fields.${metric}`)} />} isScrollable={false}>
+      <View style={styles.ranges}>
+        <SegmentedControl
+          label={t('weight.chart.range')}
+          options={ranges.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
+      </View>
+      <QueryView query={query}>{(days) => <MetricHistory days={days} metric={metric} />}</QueryView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  ranges: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -18,13 +18,13 @@ async function renderTab(...parameters: Parameters<typeof renderWithDays>) {
 describe('the Focus Points tab', () => {
   test('shows the overall change with both dates', async () => {
     await renderTab(TWO_FULL_DAYS);
-    expect(screen.getByRole('button', { name: /^Overall change.*−3\.5 in$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Overall change' })).toHaveTextContent(/−3\.5 in$/);
     expect(screen.getByText('100.0 → 96.5 in · Jan 1 – Jan 5')).toBeOnTheScreen();
   });
 
   test('shows the weight change separately', async () => {
     await renderTab(TWO_FULL_DAYS);
-    expect(screen.getByRole('button', { name: /^Weight change.*−2\.0 lb$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Weight change' })).toHaveTextContent(/−2\.0 lb$/);
   });
 
   test('names the fields of a change that has fewer than five', async () => {
@@ -39,7 +39,7 @@ describe('the Focus Points tab', () => {
 
   test('shows a day dated 2026-06-12 as Jun 12, with no total when it has no tape value', async () => {
     await renderTab({ '2026-06-12': { weight: 180 } });
-    expect(screen.getByRole('button', { name: /^Jun 12\s*180\.0 lb$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Jun 12' })).toHaveTextContent(/180\.0 lb\W*$/);
   });
 
   test('shows an error, not the empty state, when the read fails', async () => {
@@ -125,9 +125,9 @@ describe('Compare', () => {
 describe('Profile', () => {
   test('shows the total and its change over the current program only', async () => {
     await renderApp({ scenario: 'mid-program' });
-    expect(
-      screen.getByRole('button', { name: /^Total\s*154\.5 in\s*−3\.5 in since Dec 5$/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Total' })).toHaveTextContent(
+      /154\.5 in.*−3\.5 in since Dec 5$/,
+    );
   });
 
   test('hides the day 28 prompt once measurements and a photo are saved from it', async () => {

@@ -6,15 +6,20 @@ import { loadScreenStates, openScreenState } from './support/screenState';
 const MAX_TALL_HEIGHT = 4000;
 const LARGE_TEXT_SCALE = 2;
 
-/** Runs in the page. The browser's `fontScale` is always 1, so this scales the text, but not the icons. */
-function scaleText(scale: number): void {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')]
-    .map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
-    })
-    .filter(({ fontFamily }) => !/feather/i.test(fontFamily));
-  for (const { element, fontSize, lineHeight } of texts) {
+/** Runs in the page, whose `fontScale` is always 1. The DOM does not show the app's limits, so they are repeated here. */
+function scaleText(defaultScale: number): void {
+  function getScale(element: Element, fontFamily: string): number {
+    if (/feather/i.test(fontFamily) || element.closest('[aria-label=Roundbook]')) return 1;
+    return element.closest('[role=tablist]') ? 1.2 : defaultScale;
+  }
+
+  const elements = document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea');
+  // Nested text inherits its size, so every size is read before any is changed.
+  const texts = [...elements].map((element) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight, scale: getScale(element, fontFamily) };
+  });
+  for (const { element, fontSize, lineHeight, scale } of texts) {
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }

@@ -3,12 +3,15 @@ import { Platform, View } from 'react-native';
 
 import { App } from '@/App';
 import type { LocalDateTime } from '@/lib/dates/localDates';
+import en from '@/locales/en';
+import es from '@/locales/es';
 import type { DateTimePickerProps } from '@/services/types';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeServices';
 import { createTestDevice, type TestOptions } from './testDevice';
 
 const PICKER_TEST_ID = 'date-time-picker';
+const DONE_LABEL_PATTERN = new RegExp(`^(${en.common.done}|${es.common.done})$`);
 /** Long enough for the app to poll the clock. */
 const MAX_TIMER_ADVANCE_MS = 60_000;
 const SETTLE_STEP_COUNT = 5;
@@ -25,6 +28,8 @@ export interface TestApp extends FakeDevice {
   tapNotification: () => Promise<void>;
   /** Sets the open picker to a `YYYY-MM-DD` or `HH:mm` value. On iOS the app's sheet stays open. */
   setPickerValue: (value: string) => Promise<void>;
+  /** Sets the open picker's value and confirms it, on either platform. */
+  pickValue: (value: string) => Promise<void>;
   /** Kills the app, clears injected faults, runs `whileClosed`, and launches the app again. */
   relaunch: (whileClosed?: () => unknown) => Promise<void>;
 }
@@ -42,6 +47,18 @@ async function runAndSettle(action?: () => unknown): Promise<void> {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
     await act(() => jest.advanceTimersByTimeAsync(SETTLE_STEP_MS));
   }
+}
+
+async function setPickerValue(value: string): Promise<void> {
+  fireEvent(await screen.findByTestId(PICKER_TEST_ID, { includeHiddenElements: true }), 'change', value);
+  await runAndSettle();
+}
+
+async function pickValue(value: string): Promise<void> {
+  await setPickerValue(value);
+  if (Platform.OS !== 'ios') return;
+  fireEvent.press(screen.getByRole('button', { name: DONE_LABEL_PATTERN }));
+  await runAndSettle();
 }
 
 /** Renders the real App on fakes and waits for startup. Find controls with `screen`. */
@@ -76,10 +93,8 @@ export async function renderApp(options: TestOptions = {}): Promise<TestApp> {
     advanceClockTo: (now) => advanceClock(new Date(now).getTime() - services.clock.getNow().getTime()),
     enterForeground: () => runAndSettle(fakes.system.enterForeground),
     tapNotification: () => runAndSettle(fakes.notifications.tapNotification),
-    setPickerValue: async (value) => {
-      fireEvent(await screen.findByTestId(PICKER_TEST_ID, { includeHiddenElements: true }), 'change', value);
-      await runAndSettle();
-    },
+    setPickerValue,
+    pickValue,
     relaunch: async (whileClosed) => {
       screen.unmount();
       fakes.killProcess();

@@ -32,7 +32,7 @@ export function NotificationSection({ preview }: { preview: PreviewHandle }): Re
       </p>
       {delivered && (
         <button className="notification" onClick={notifications.tapNotification}>
-          <small>Roundbook · {dayjs(delivered.deliveredAt).format('MMM D, HH:mm')}</small>
+          <small>{dayjs(delivered.deliveredAt).format('MMM D, HH:mm')}</small>
           <strong>{delivered.title}</strong>
           {delivered.body}
         </button>

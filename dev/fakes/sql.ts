@@ -36,9 +36,20 @@ function runQuery(database: Database, query: string, parameters: SqlValue[]): Sq
   }
 }
 
+function isReadable(database: Database): boolean {
+  try {
+    database.exec('select count(*) from sqlite_master');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function createFakeSql(sqlJs: SqlJsStatic, faults: Faults): Fake<Sql, SqlControls> {
   const quarantinedFiles: Uint8Array[] = [];
   let database = new sqlJs.Database();
+  // sql.js cannot export a file that it cannot read.
+  let unreadableBytes: Uint8Array | null = null;
   let openConnection: SqlConnection | null = null;
   let isInTransaction = false;
   let hasForeignKeys = false;
@@ -59,10 +70,12 @@ export function createFakeSql(sqlJs: SqlJsStatic, faults: Faults): Fake<Sql, Sql
     closeConnection();
     database.close();
     database = new sqlJs.Database(bytes.slice());
+    unreadableBytes = isReadable(database) ? null : bytes;
   }
 
   function exportBytes(): Uint8Array {
     if (isInTransaction) throw new Error('Cannot export the database during a transaction');
+    if (unreadableBytes) return unreadableBytes;
     const bytes = database.export();
     // sql.js reopens the file in export(), which resets the pragma.
     if (hasForeignKeys) database.exec('PRAGMA foreign_keys = ON');

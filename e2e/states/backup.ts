@@ -25,7 +25,10 @@ async function openRestore(page: Page, t: Translate): Promise<void> {
 function queueArchive(page: Page, bytes: Uint8Array): Promise<void> {
   return page.evaluate(
     (content) =>
-      window.preview?.fakes.documentPicker.queueDocument({ name: 'roundbook-backup-2026-12-03.zip', content }),
+      window.preview?.fakes.documentPicker.queueDocument({
+        name: 'roundbook-backup-2026-12-03.zip',
+        content,
+      }),
     bytes,
   );
 }
@@ -122,7 +125,11 @@ export const states: ScreenState[] = [
     name: 'restore-missing-photo',
     scenario: 'no-program',
     open: async (page, t) => {
-      await pickArchive(page, t, editBackup((entries) => delete entries['photos/side.jpg']));
+      await pickArchive(
+        page,
+        t,
+        editBackup((entries) => delete entries['photos/side.jpg']),
+      );
       await waitForText(page, t('restore.missingPhotosMessage'));
     },
   },

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { TableRow } from '@/components/TableRow';
+import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { SUMMARY_ITEMS, type NotebookSummary } from '@/lib/backup/notebook';
 
@@ -15,7 +17,7 @@ interface SummaryTableProps {
 export function SummaryTable({ title, columns }: SummaryTableProps): ReactElement {
   const { t } = useLocalization();
   return (
-    <Card>
+    <Card style={styles.card}>
       <Column>
         <TableRow variant="header" label={title} values={columns.map((column) => column.title)} />
         {SUMMARY_ITEMS.map((item) => (
@@ -29,3 +31,7 @@ export function SummaryTable({ title, columns }: SummaryTableProps): ReactElemen
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+});

@@ -12,8 +12,8 @@ interface FigureProps {
 export function Figure({ value, unit, variant = 'title' }: FigureProps): ReactElement {
   return (
     <AppText variant={variant}>
-      {value}
-      {unit ? <AppText variant="caption">{` ${unit}`}</AppText> : null}
+      {unit ? `${value} ` : value}
+      {unit ? <AppText variant="caption">{unit}</AppText> : null}
     </AppText>
   );
 }

@@ -28,18 +28,12 @@ export const states: ScreenState[] = [
   {
     name: 'loading',
     startupFault: 'slowFirstLoad',
-    open: async (page, t) => {
-      await pressButton(page, t('agreement.accept'));
-      await waitForText(page, t('startup.loading.title'));
-    },
+    open: (page, t) => waitForText(page, t('startup.loading.title')),
   },
   {
     name: 'load-failed',
     startupFault: 'failingFirstLoad',
-    open: async (page, t) => {
-      await pressButton(page, t('agreement.accept'));
-      await waitForText(page, t('startup.failed.title'));
-    },
+    open: (page, t) => waitForText(page, t('startup.failed.title')),
   },
   {
     name: 'newer-database',

@@ -54,7 +54,7 @@ export function ScheduleOption({
 }
 
 const styles = StyleSheet.create({
-  selected: { borderColor: colors.text, borderWidth: 2, margin: -1 },
+  selected: { borderColor: colors.text, borderWidth: 2 },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,13 @@
 import { addDays } from '@/lib/dates/localDates';
 import { DEFAULT_DEFINITIONS } from '@/lib/fitTests/definitions';
 import { getDefaultValues } from '@/lib/program/entryValues';
-import { getProgress } from '@/lib/program/progress';
 
 import { addDay } from '../../tests/support/measurementDays';
+import { getCurrentProgress, startTestProgram } from '../../tests/support/programs';
 import { createTestStores } from '../../tests/support/testStores';
 import { loadCheckIns, loadPendingCheckIn } from './checkIns';
 import { saveFitTest } from './fitTests';
-import { startProgram, type ProgramChoice } from './programs';
+import type { ProgramChoice } from './programs';
 import { dismissPrompt } from './prompts';
 import type { Stores } from './stores';
 import { saveWorkouts } from './workoutEntries';
@@ -16,19 +16,9 @@ const START_DATE = '2026-10-01';
 const DAY_28_DATE = '2026-10-28';
 const WAIST_AND_PHOTO = { waist: 35, photoFileNames: ['front.jpg'] };
 
-function startClassic(stores: Stores, choice: Partial<ProgramChoice> = {}) {
-  return startProgram(stores, {
-    scheduleId: 'classic',
-    bonus: false,
-    startDate: START_DATE,
-    firstDayIndex: 1,
-    ...choice,
-  });
-}
-
 /** Logs the open days up to `lastDayIndex`, one a day from the start date. */
 function logThrough(stores: Stores, lastDayIndex: number) {
-  const days = getProgress(stores.program.getState().log!).days.slice(0, lastDayIndex);
+  const days = getCurrentProgress(stores).days.slice(0, lastDayIndex);
   const updates = days.flatMap((day) =>
     day.workouts
       .filter(({ entry }) => entry === null)
@@ -42,7 +32,7 @@ function logThrough(stores: Stores, lastDayIndex: number) {
 
 async function createProgram(loggedDayCount: number, choice?: Partial<ProgramChoice>) {
   const { stores } = await createTestStores({ scenario: 'no-program' });
-  await startClassic(stores, choice);
+  await startTestProgram(stores, { startDate: START_DATE, ...choice });
   await logThrough(stores, loggedDayCount);
   return stores;
 }
@@ -107,7 +97,7 @@ test('counts the last records of the previous program toward the start', async (
   const stores = await createProgram(0);
   await addDay(stores, '2027-01-05', WAIST_AND_PHOTO);
   await addFitTest(stores, '2027-01-05');
-  await startClassic(stores, { startDate: '2027-01-10' });
+  await startTestProgram(stores, { startDate: '2027-01-10' });
   expect(await loadPendingCheckIn(stores)).toBeNull();
 });
 

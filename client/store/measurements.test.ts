@@ -7,6 +7,7 @@ import { getFieldChange, getOverallChange } from '@/lib/measurements/changes';
 import { MEASUREMENT_FIELDS, type MeasurementDay } from '@/lib/measurements/types';
 
 import { addDay, ALL_TAPE_VALUES, buildDay } from '../../tests/support/measurementDays';
+import { startTestProgram } from '../../tests/support/programs';
 import { createTestStores } from '../../tests/support/testStores';
 import {
   loadBoundaryDays,
@@ -14,7 +15,6 @@ import {
   loadMeasurementDays,
   loadMeasurementPage,
 } from './measurements';
-import { startProgram } from './programs';
 import type { Stores } from './stores';
 
 function replaceDays(stores: Stores, days: MeasurementDay[]) {
@@ -26,15 +26,6 @@ function replaceDays(stores: Stores, days: MeasurementDay[]) {
 
 function getDates(days: MeasurementDay[]) {
   return days.map(({ date }) => date);
-}
-
-function startClassic(stores: Stores) {
-  return startProgram(stores, {
-    scheduleId: 'classic',
-    bonus: false,
-    startDate: '2027-01-10',
-    firstDayIndex: 1,
-  });
 }
 
 test('includes both ends of a date range', async () => {
@@ -52,14 +43,14 @@ describe('the current program’s days', () => {
     const { stores } = await createTestStores();
     await addDay(stores, '2026-12-28', { waist: 36 });
     await addDay(stores, '2027-01-03', { waist: 35 });
-    await startClassic(stores);
+    await startTestProgram(stores);
     expect(getDates(await loadCurrentMeasurementDays(stores))).toEqual(['2027-01-03']);
   });
 
   test('leave out a day 15 days before the program', async () => {
     const { stores } = await createTestStores();
     await addDay(stores, '2026-12-26', { waist: 36 });
-    await startClassic(stores);
+    await startTestProgram(stores);
     expect(await loadCurrentMeasurementDays(stores)).toEqual([]);
   });
 });

@@ -2,24 +2,21 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/settings/types';
 
+import { openTab, pressButton } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function openTab(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('tab', { name: t('focusPoints.title') }).click();
+function openFocusPoints(page: Page, t: Translate): Promise<void> {
+  return openTab(page, t('focusPoints.title'));
 }
 
 async function openNewEntry(page: Page, t: Translate): Promise<void> {
-  await openTab(page, t);
+  await openFocusPoints(page, t);
   await pressButton(page, t('focusPoints.add.measurements'));
   await page.getByText(t('photos.tip')).waitFor();
 }
 
 async function openLatestEntry(page: Page, t: Translate): Promise<void> {
-  await openTab(page, t);
+  await openFocusPoints(page, t);
   await page
     .getByText(t('photos.count', { count: 3 }))
     .first()
@@ -41,7 +38,7 @@ async function openPhotoMenu(page: Page, t: Translate): Promise<void> {
 }
 
 async function openComparison(page: Page, t: Translate): Promise<void> {
-  await openTab(page, t);
+  await openFocusPoints(page, t);
   await pressButton(page, t('comparison.title'));
   await page.getByRole('button', { name: t('comparison.share') }).waitFor();
 }
@@ -51,7 +48,7 @@ export const states: ScreenState[] = [
     name: 'empty',
     scenario: 'day-1',
     open: async (page, t) => {
-      await openTab(page, t);
+      await openFocusPoints(page, t);
       await page.getByText(t('measurements.empty.title')).waitFor();
     },
   },
@@ -59,7 +56,7 @@ export const states: ScreenState[] = [
     name: 'list',
     scenario: 'mid-program',
     open: async (page, t) => {
-      await openTab(page, t);
+      await openFocusPoints(page, t);
       await page.getByText(t('measurements.overallChange')).waitFor();
     },
   },
@@ -77,7 +74,7 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     failReads: 'measurement_days',
     open: async (page, t) => {
-      await openTab(page, t);
+      await openFocusPoints(page, t);
       await page.getByRole('button', { name: t('common.retry'), exact: true }).waitFor();
     },
   },
@@ -150,7 +147,7 @@ export const states: ScreenState[] = [
     name: 'chart',
     scenario: 'mid-program',
     open: async (page, t) => {
-      await openTab(page, t);
+      await openFocusPoints(page, t);
       await pressButton(page, t('measurements.fields.waist'));
       await page.getByText(t('measurements.chart.history')).waitFor();
     },

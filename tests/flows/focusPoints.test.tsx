@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../support/controls';
 import { ALL_TAPE_VALUES } from '../support/measurementDays';
-import { getStoredDays, openFocusPoints, pressButton, renderWithDays } from '../support/measurementFlows';
+import { chooseMenuItem, getStoredDays, openFocusPoints, renderWithDays } from '../support/measurementFlows';
 import { renderApp } from '../support/renderApp';
 
 const TWO_FULL_DAYS = {
@@ -135,8 +136,7 @@ describe('Profile', () => {
     await pressButton(app, /^Day 28 check-in/);
     await app.user.type(screen.getByLabelText('Waist'), '35');
     app.fakes.photoPicker.queuePhotos([{ width: 800, height: 600 }]);
-    await pressButton(app, 'Add photo');
-    await pressButton(app, 'Take a photo');
+    await chooseMenuItem(app, 'Add photo', 'Take a photo');
     await pressButton(app, 'Save');
     expect(getStoredDays(app)).toHaveLength(3);
     expect(screen.queryByText('Day 28 check-in')).toBeNull();

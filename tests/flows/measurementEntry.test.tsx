@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { saveSettings } from '@/store/settings';
 import { addWeight } from '@/store/weights';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeServices';
-import {
-  confirmDialog,
-  getStoredDays,
-  openEntry,
-  openFocusPoints,
-  openNewEntry,
-  pressButton,
-  renderWithDays,
-} from '../support/measurementFlows';
+import { confirmDialog, openTab, pickDateTime, pressButton } from '../support/controls';
+import { getStoredDays, openEntry, openNewEntry, renderWithDays } from '../support/measurementFlows';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 
@@ -21,12 +13,6 @@ async function renderNewEntry(app?: TestApp) {
   const testApp = app ?? (await renderApp());
   await openNewEntry(testApp);
   return testApp;
-}
-
-async function pickDate(app: TestApp, date: string) {
-  await pressButton(app, /^Date:/);
-  await app.setPickerValue(date);
-  if (Platform.OS === 'ios') await pressButton(app, 'Done');
 }
 
 async function switchToMetric(device: FakeDevice) {
@@ -64,7 +50,8 @@ test('shows the live total of the tape fields', async () => {
   await app.user.type(screen.getByLabelText('Weight'), '180');
   await app.user.type(screen.getByLabelText('Chest'), '41.5');
   await app.user.type(screen.getByLabelText('Arm'), '14.25');
-  expect(screen.getByText('55.75 in · 2 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('55.75 in')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 5')).toBeOnTheScreen();
 });
 
 test('hints each field’s previous value, whichever day holds it', async () => {
@@ -83,14 +70,14 @@ describe('the diary’s weight', () => {
 
   test('follows the date, in the form’s units', async () => {
     const app = await renderNewEntry(await renderApp({ beforeLaunch: addDiaryWeights }));
-    await pickDate(app, '2027-01-09');
+    await pickDateTime(app, /^Date:/, '2027-01-09');
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('176.4');
   });
 
   test('does not replace a typed weight', async () => {
     const app = await renderNewEntry(await renderApp({ beforeLaunch: addDiaryWeights }));
     await app.user.paste(screen.getByLabelText('Weight'), '179');
-    await pickDate(app, '2027-01-09');
+    await pickDateTime(app, /^Date:/, '2027-01-09');
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('179');
   });
 });
@@ -108,7 +95,7 @@ test('saves an unchanged 80.5 in Spanish', async () => {
     { '2027-01-08': { weight: 80.5, units: 'metric' } },
     { language: 'es', locale: { regionCode: 'ES', decimalSeparator: ',' } },
   );
-  await openFocusPoints(app, 'Medidas');
+  await openTab(app, 'Medidas');
   await pressButton(app, /^8 ene/);
   await pressButton(app, 'Guardar');
   expect(screen.getByText('Medidas guardadas')).toBeOnTheScreen();

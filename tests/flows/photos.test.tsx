@@ -1,22 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { confirmDialog, pressButton } from '../support/controls';
 import {
-  confirmDialog,
+  chooseMenuItem,
   getStoredDays,
   openEntry,
   openFocusPoints,
   openNewEntry,
-  pressButton,
   renderWithDays,
 } from '../support/measurementFlows';
 import { renderApp, type TestApp } from '../support/renderApp';
 
 const CAMERA_PHOTO = { width: 3024, height: 4032 };
-
-async function choosePhotoSource(app: TestApp, source: 'Take a photo' | 'Choose from library') {
-  await pressButton(app, 'Add photo');
-  await pressButton(app, source);
-}
 
 async function openDayWithTwoPhotos() {
   const app = await renderWithDays({ '2027-01-08': { photoFileNames: ['front.jpg', 'side.jpg'] } });
@@ -25,8 +20,7 @@ async function openDayWithTwoPhotos() {
 }
 
 async function removeFirstPhoto(app: TestApp) {
-  await pressButton(app, /^Photo 1 of/);
-  await pressButton(app, 'Remove photo');
+  await chooseMenuItem(app, 'Photo 1 of 2', 'Remove photo');
   await confirmDialog(app, 'Remove');
 }
 
@@ -39,7 +33,7 @@ async function renderDeniedCamera() {
   const app = await renderApp();
   app.fakes.photoPicker.setCameraDenied(true);
   await openNewEntry(app);
-  await choosePhotoSource(app, 'Take a photo');
+  await chooseMenuItem(app, 'Add photo', 'Take a photo');
   return app;
 }
 
@@ -67,7 +61,7 @@ test('offers the library when the camera is denied', async () => {
 test('stops offering to add a photo at four', async () => {
   const app = await openDayWithTwoPhotos();
   app.fakes.photoPicker.queuePhotos([CAMERA_PHOTO, CAMERA_PHOTO, CAMERA_PHOTO]);
-  await choosePhotoSource(app, 'Choose from library');
+  await chooseMenuItem(app, 'Add photo', 'Choose from library');
   expect(screen.getByText('4 of 4')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
 });
@@ -75,14 +69,13 @@ test('stops offering to add a photo at four', async () => {
 test('shows a message when a picked photo is unreadable', async () => {
   const app = await openDayWithTwoPhotos();
   app.fakes.photoPicker.queuePhotos([Uint8Array.of(1)]);
-  await choosePhotoSource(app, 'Choose from library');
+  await chooseMenuItem(app, 'Add photo', 'Choose from library');
   expect(screen.getByText(/^No photo was added/)).toBeOnTheScreen();
 });
 
 test('saves the photo that the user made first as the thumbnail', async () => {
   const app = await openDayWithTwoPhotos();
-  await pressButton(app, 'Photo 2 of 2');
-  await pressButton(app, 'Make first photo');
+  await chooseMenuItem(app, 'Photo 2 of 2', 'Make first photo');
   await pressButton(app, 'Save');
   expect(getStoredDays(app)).toMatchObject([{ photo_file_names: '["side.jpg","front.jpg"]' }]);
 });
@@ -98,7 +91,7 @@ test('keeps removed photos and deletes added ones when the form is cancelled', a
   const app = await openDayWithTwoPhotos();
   await removeFirstPhoto(app);
   app.fakes.photoPicker.queuePhotos([CAMERA_PHOTO]);
-  await choosePhotoSource(app, 'Take a photo');
+  await chooseMenuItem(app, 'Add photo', 'Take a photo');
   await discardForm(app);
   expect(app.fakes.files.getFileNames('photos')).toEqual(['front.jpg', 'side.jpg']);
 });
@@ -109,7 +102,7 @@ describe('after a relaunch', () => {
     await openNewEntry(app);
     await app.user.type(screen.getByLabelText('Waist'), '35.5');
     jest.spyOn(app.services.photoPicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
-    await choosePhotoSource(app, 'Take a photo');
+    await chooseMenuItem(app, 'Add photo', 'Take a photo');
     await app.relaunch(() => app.fakes.photoPicker.setPendingPhotos([CAMERA_PHOTO]));
     return app;
   }
@@ -126,9 +119,19 @@ describe('after a relaunch', () => {
     expect(app.fakes.files.getFileNames('photos')).toEqual([]);
   });
 
+  test('a recovered form without changes does not come back once it is discarded', async () => {
+    const app = await openDayWithTwoPhotos();
+    jest.spyOn(app.services.photoPicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    await chooseMenuItem(app, 'Add photo', 'Take a photo');
+    await app.relaunch();
+    await discardForm(app);
+    await app.relaunch();
+    expect(screen.queryByLabelText('Waist')).toBeNull();
+  });
+
   test('no form comes back if the picker was cancelled and the form closed', async () => {
     const app = await openDayWithTwoPhotos();
-    await choosePhotoSource(app, 'Take a photo');
+    await chooseMenuItem(app, 'Add photo', 'Take a photo');
     await pressButton(app, 'Close');
     await app.relaunch();
     expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
@@ -148,8 +151,7 @@ describe('after a relaunch', () => {
 describe('the viewer', () => {
   async function openSecondPhoto() {
     const app = await openDayWithTwoPhotos();
-    await pressButton(app, 'Photo 2 of 2');
-    await pressButton(app, 'View photo');
+    await chooseMenuItem(app, 'Photo 2 of 2', 'View photo');
     return app;
   }
 

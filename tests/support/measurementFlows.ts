@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { MeasurementDayValues } from '@/lib/measurements/types';
 
+import { openTab, pressButton } from './controls';
 import { addDay } from './measurementDays';
 import { renderApp, type TestApp } from './renderApp';
 import type { TestOptions } from './testDevice';
@@ -9,8 +10,7 @@ import { launchStores } from './testStores';
 
 type DaysByDate = Record<string, Partial<MeasurementDayValues>>;
 
-/** Long enough for a menu or a dialog to close and run its action. */
-const OVERLAY_CLOSE_MS = 150;
+const MENU_DISMISSAL_MS = 150;
 
 export function renderWithDays(days: DaysByDate, options: TestOptions = {}) {
   return renderApp({
@@ -23,25 +23,22 @@ export function renderWithDays(days: DaysByDate, options: TestOptions = {}) {
   });
 }
 
-/** Presses the last match, which is the one in a dialog or an empty state if there are two. */
-export async function pressButton(app: TestApp, name: string | RegExp) {
-  await app.user.press((await screen.findAllByRole('button', { name })).at(-1)!);
-  await app.advanceClock(OVERLAY_CLOSE_MS);
+/** Opens the menu of the button `buttonName`, and waits for the action of its item `itemName`. */
+export async function chooseMenuItem(app: TestApp, buttonName: string, itemName: string) {
+  await pressButton(app, buttonName);
+  await pressButton(app, itemName);
+  await app.advanceClock(MENU_DISMISSAL_MS);
 }
 
-export async function confirmDialog(app: TestApp, name: string) {
-  await app.user.press(within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }));
-  await app.advanceClock(OVERLAY_CLOSE_MS);
-}
-
-export async function openFocusPoints(app: TestApp, name = 'Focus Points') {
-  await app.user.press(await screen.findByRole('tab', { name }));
-  await app.settle();
+export function openFocusPoints(app: TestApp) {
+  return openTab(app, 'Focus Points');
 }
 
 export async function openNewEntry(app: TestApp) {
   await openFocusPoints(app);
-  await pressButton(app, 'Add measurements');
+  // The empty state repeats the header's button.
+  await app.user.press(screen.getAllByRole('button', { name: 'Add measurements' })[0]!);
+  await app.settle();
 }
 
 /** `dateText` is the date as the day's row shows it. */

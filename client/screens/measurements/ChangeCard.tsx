@@ -76,7 +76,7 @@ export function ChangeCard({ boundaryDays }: { boundaryDays: readonly Measuremen
       {weightChange && (
         <ListRow
           title={t('measurements.weightChange')}
-          subtitle={formatChangeSpan(weightChange, getUnitSymbol('weight', units), dates)}
+          subtitle={dates.formatRange({ from: weightChange.first.date, to: weightChange.latest.date })}
           trailing={
             <Figure
               variant="number"

@@ -20,7 +20,13 @@ export function ComparisonPhotos({ day }: { day: MeasurementDay }): ReactElement
   const date = dates.formatDate(day.date);
 
   if (fileNames.length === 0) {
-    return <PhotoPlaceholder icon="user" caption={t('comparison.noPhotos')} style={styles.frame} />;
+    return (
+      <PhotoPlaceholder
+        icon="user"
+        caption={t('comparison.noPhotos')}
+        style={[styles.frame, styles.withoutDots]}
+      />
+    );
   }
   return (
     <Column style={fileNames.length === 1 && styles.withoutDots}>
@@ -60,7 +66,7 @@ export function ComparisonPhotos({ day }: { day: MeasurementDay }): ReactElement
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: { aspectRatio: PHOTO_ASPECT_RATIO },
-  withoutDots: { paddingBottom: spacing.md },
+  withoutDots: { marginBottom: spacing.md },
   // The negative margin keeps the dots close to their photo without shrinking the touch target.
   dots: {
     flexDirection: 'row',

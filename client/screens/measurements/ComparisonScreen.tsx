@@ -2,10 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { FieldPair } from '@/components/fields/Field';
 import { StackHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -46,16 +45,24 @@ function Comparison({
   );
   return (
     <Screen header={<StackHeader title={t('comparison.title')} action={shareButton} />}>
-      <FieldPair
-        first={<DayPicker label={t('comparison.before')} day={beforeDay} onChange={setBeforeDay} />}
-        second={<DayPicker label={t('comparison.after')} day={afterDay} onChange={setAfterDay} />}
-      />
+      <Row gap="md" align="stretch">
+        <Column fills>
+          <DayPicker label={t('comparison.before')} day={beforeDay} onChange={setBeforeDay} />
+        </Column>
+        <Column fills>
+          <DayPicker label={t('comparison.after')} day={afterDay} onChange={setAfterDay} />
+        </Column>
+      </Row>
       <View ref={sharedView} collapsable={false} style={styles.sharedView}>
         {hasPhotos && (
-          <FieldPair
-            first={<ComparisonPhotos key={beforeDay.id} day={beforeDay} />}
-            second={<ComparisonPhotos key={afterDay.id} day={afterDay} />}
-          />
+          <Row gap="md" align="flex-start">
+            <Column fills>
+              <ComparisonPhotos key={beforeDay.id} day={beforeDay} />
+            </Column>
+            <Column fills>
+              <ComparisonPhotos key={afterDay.id} day={afterDay} />
+            </Column>
+          </Row>
         )}
         <ComparisonTable beforeDay={beforeDay} afterDay={afterDay} />
         <Row justify="center" style={styles.signature}>

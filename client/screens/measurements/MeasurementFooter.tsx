@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Layout';
+import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { getDraftStatus, parseDraft } from '@/lib/measurements/draft';
 import { getFilledTapeFields, getTotal, getUnitSymbol } from '@/lib/measurements/totals';
@@ -38,11 +39,14 @@ export function MeasurementFooter({ draft, isBusy, onSave }: MeasurementFooterPr
         ) : (
           <Column accessible>
             <AppText variant="label">{t('measurements.fields.total')}</AppText>
-            <Figure
-              variant="heading"
-              value={total ? formatQuantity(total) : NO_VALUE}
-              unit={total ? `${getUnitSymbol('total', draft.units)} · ${fieldCount}` : undefined}
-            />
+            <Row wraps align="baseline" gap="none" style={styles.figure}>
+              <Figure
+                variant="heading"
+                value={total ? formatQuantity(total) : NO_VALUE}
+                unit={total ? getUnitSymbol('total', draft.units) : undefined}
+              />
+              {total && <AppText variant="caption">{fieldCount}</AppText>}
+            </Row>
           </Column>
         )}
       </Column>
@@ -60,4 +64,5 @@ export function MeasurementFooter({ draft, isBusy, onSave }: MeasurementFooterPr
 const styles = StyleSheet.create({
   // A fixed basis keeps Save from resizing as the total is typed.
   total: { flexBasis: '46%', flexShrink: 1 },
+  figure: { columnGap: spacing.sm },
 });

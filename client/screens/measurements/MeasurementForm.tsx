@@ -32,7 +32,8 @@ export function MeasurementForm({
   const [draft, setDraft] = useState(recoveredDraft ?? initialDraft);
   const photos = useDraftPhotos(draft, setDraft, existing);
   const isEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
-  const hasUnsavedChanges = isEdited || photos.isAdding || photos.addedFileNames.length > 0;
+  const hasUnsavedChanges =
+    isEdited || recoveredDraft !== undefined || photos.isAdding || photos.addedFileNames.length > 0;
   const { submitForm, isSubmitting } = useFormSubmit(hasUnsavedChanges, photos.discardAddedPhotos);
 
   function saveDay(): void {

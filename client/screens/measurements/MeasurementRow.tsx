@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
   total: { alignItems: 'flex-end', maxWidth: '100%' },

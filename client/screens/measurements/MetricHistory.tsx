@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -135,3 +135,7 @@ export function MetricHistory({ days, metric }: MetricHistoryProps): ReactElemen
     />
   );
 }
+
+const styles = StyleSheet.create({
+  value: { minWidth: 84, alignItems: 'flex-end' },
+});

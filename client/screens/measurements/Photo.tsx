@@ -53,6 +53,8 @@ export function Photo({ fileName, variant, style }: PhotoProps): ReactElement {
         source={{ uri }}
         accessibilityLabel=""
         contentFit={variant === 'full' ? 'contain' : 'cover'}
+        // Zooming needs every pixel.
+        allowDownscaling={variant !== 'full'}
         // A deleted photo would survive in the disk cache.
         cachePolicy="memory"
         draggable={false}

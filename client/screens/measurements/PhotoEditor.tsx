@@ -135,12 +135,9 @@ function CameraDeniedBanner({ photos }: PhotoEditorProps): ReactElement {
 export function PhotoEditor({ photos }: PhotoEditorProps): ReactElement {
   const { t } = useLocalization();
   const { fileNames } = photos;
-
-  function renderSlot(index: number): ReactElement | null {
-    const fileName = fileNames[index];
-    if (fileName !== undefined) return <PhotoButton photos={photos} fileName={fileName} />;
-    return index === fileNames.length ? <AddPhotoButton photos={photos} /> : null;
-  }
+  const freeSlotCount = MAX_PHOTO_COUNT - fileNames.length;
+  // The filler spans the slots after the add button and the gaps between them, so a slot keeps its width.
+  const fillerStyle = { flex: freeSlotCount - 1, marginLeft: (freeSlotCount - 2) * spacing.sm };
 
   return (
     <>
@@ -151,14 +148,23 @@ export function PhotoEditor({ photos }: PhotoEditorProps): ReactElement {
           detail={t('common.countOf', { current: fileNames.length, total: MAX_PHOTO_COUNT })}
         >
           <Row>
-            {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => (
-              <Column key={fileNames[index] ?? index} fills>
-                {renderSlot(index)}
+            {fileNames.map((fileName) => (
+              <Column key={fileName} fills>
+                <PhotoButton photos={photos} fileName={fileName} />
               </Column>
             ))}
+            {freeSlotCount > 0 && (
+              <Column fills>
+                <AddPhotoButton photos={photos} />
+              </Column>
+            )}
+            {freeSlotCount > 1 && (
+              <Column style={fillerStyle}>
+                {fileNames.length === 0 && <AppText variant="caption">{t('photos.tip')}</AppText>}
+              </Column>
+            )}
           </Row>
         </Field>
-        {fileNames.length === 0 && <AppText variant="caption">{t('photos.tip')}</AppText>}
       </Card>
     </>
   );

@@ -62,7 +62,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
 
   return (
     <Screen
-      header={<StackHeader title={formatPosition(index)} action={zoomButton} />}
+      header={<StackHeader title={formatPosition(index)} exit="close" action={zoomButton} />}
       footer={thumbnails}
       isScrollable={false}
     >

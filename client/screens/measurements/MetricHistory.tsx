@@ -89,11 +89,13 @@ export function MetricHistory({ days, metric }: MetricHistoryProps): ReactElemen
           title={dates.formatDate(item.date)}
           value={previous && formatChange(getChange(previous.quantity, item.quantity))}
           trailing={
-            <Figure
-              variant="number"
-              value={formatQuantity(item.quantity)}
-              unit={getUnitSymbol(metric, units)}
-            />
+            <Column style={styles.value}>
+              <Figure
+                variant="number"
+                value={formatQuantity(item.quantity)}
+                unit={getUnitSymbol(metric, units)}
+              />
+            </Column>
           }
         />
       </CardSegment>

@@ -3,16 +3,13 @@ import type { Page } from '@playwright/test';
 import { REPORT_KINDS, type ReportKind } from '@/lib/reports/selection';
 import type { Translate } from '@/lib/settings/types';
 
+import { pressButton } from '../support/navigation';
 import { chooseReport, includePhotos, openReport } from '../support/reports';
 import type { ScreenState } from '../support/screenState';
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openFilter(page: Page, t: Translate, filter: 'program' | 'dates'): Promise<void> {
   await openReport(page, t, 'fitness');
-  await page.getByRole('button', { name: `${t(`reports.filters.${filter}`)}:` }).click();
+  await pressButton(page, `${t(`reports.filters.${filter}`)}:`);
   await page.getByRole('dialog').waitFor();
 }
 
@@ -33,7 +30,7 @@ async function openExports(page: Page, t: Translate): Promise<void> {
 
 async function openExportMenu(page: Page, t: Translate): Promise<void> {
   await openExports(page, t);
-  await page.getByRole('button', { name: t('reports.titles.weight') }).click();
+  await pressButton(page, t('reports.titles.weight'));
   await page.getByRole('dialog').waitFor();
 }
 
@@ -73,7 +70,7 @@ export const states: ScreenState[] = [
     scenario: 'day-1',
     open: async (page, t) => {
       await openReport(page, t, 'workouts');
-      await page.getByRole('button', { name: t('reports.ranges.all') }).click();
+      await pressButton(page, t('reports.ranges.all'));
       await page.getByRole('radio', { name: t('reports.filters.customRange') }).click();
       await page.getByText(t('reports.empty.selection.title')).waitFor();
     },
@@ -124,7 +121,7 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     open: async (page, t) => {
       await openExportMenu(page, t);
-      await page.getByRole('button', { name: t('common.delete') }).click();
+      await pressButton(page, t('common.delete'));
       await page.getByText(t('exports.deleteTitle')).waitFor();
     },
   },

@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 import type { ReportKind } from '@/lib/reports/selection';
 import type { Translate } from '@/lib/settings/types';
 
+import { openTab } from './navigation';
+
 export async function chooseReport(page: Page, t: Translate, kind: ReportKind): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.Reports') }).click();
+  await openTab(page, t('tabs.Reports'));
   await page.getByRole('radio', { name: t(`reports.kinds.${kind}`), exact: true }).click();
 }
 

@@ -22,7 +22,7 @@ async function openReports(addRecords?: (stores: Stores) => Promise<unknown>, op
     beforeLaunch: async (device) => addRecords?.((await launchStores(device)).stores),
     ...options,
   });
-  await app.user.press(await screen.findByLabelText(/^(Reports|Informes)/));
+  await app.user.press(await screen.findByRole('tab', { name: /Reports|Informes/ }));
   await app.settle();
   return app;
 }

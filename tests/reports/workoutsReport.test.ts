@@ -5,6 +5,7 @@ import {
   addWorkout,
   createProgramStores,
   findReport,
+  getCells,
   getReport,
   getRows,
   getSection,
@@ -89,12 +90,15 @@ describe('worksheet results', () => {
     expect(getSectionTitles(await getReport(stores, 'workouts'))).toEqual(['Program days', LOG_TITLE]);
   });
 
-  it('lists the sets of a workout that has no entry', async () => {
+  it('has one column per session, whether or not the workout has an entry', async () => {
     const { stores } = await createProgramStores();
+    await addWorkout(stores, 4, '2026-12-08');
     await addSet(stores, { ...pullUps, reps: 8 });
     await addSet(stores, { ...pullUps, setIndex: 1, reps: 6 });
-    expect(getRows(await getReport(stores, 'workouts'), 'Worksheet results')).toEqual([
-      { groupTitle: 'Day 4 · The Challenge · Dec 8', cells: ['Wide Pull-Up', '8, 6'] },
+    await addSet(stores, { ...pullUps, dayIndex: 11, date: '2026-12-15', reps: 9 });
+    expect(getCells(await getReport(stores, 'workouts'), 'Results: The Challenge')).toEqual([
+      ['Exercise', 'Dec 8', 'Dec 15'],
+      ['Wide Pull-Up', '8, 6', '9'],
     ]);
   });
 

@@ -54,7 +54,7 @@ function createEntryTable({ t, dates, units }: ReportContext, entries: readonly 
     title: t('reports.sections.weightEntries'),
     columns: [
       { type: 'date', label: t('reports.columns.date') },
-      { type: 'date', label: t('reports.columns.time') },
+      { type: 'date', label: t('reports.columns.time'), detail: 'plain' },
       { type: 'number', label: formatLabelWithUnit(t('reports.columns.weight'), WEIGHT_SYMBOLS[units]) },
       { type: 'note', label: t('reports.columns.note'), detail: 'plain' },
     ],

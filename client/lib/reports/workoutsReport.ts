@@ -24,7 +24,7 @@ import {
   createWorkoutCountStatistic,
   formatWorkoutLabel,
 } from './sections/programProgress';
-import { createResultTable, getWorkoutId, groupResultsByWorkout } from './sections/worksheetResults';
+import { createResultTables, getWorkoutId, groupResultsByWorkout } from './sections/worksheetResults';
 import { isInRange } from './selection';
 import { createWorkoutsCsvRows } from './workoutsCsv';
 
@@ -149,7 +149,7 @@ export function createWorkoutsReport(
       createStatistics(context, progress),
       range ? null : createCalendar(context, progress),
       createWorkoutTable(context, workouts),
-      createResultTable(context, resultsByWorkout),
+      ...createResultTables(context, resultsByWorkout),
     ].filter((section) => section !== null),
     getCsvRows: () => createWorkoutsCsvRows(context, workouts, resultsByWorkout),
   };

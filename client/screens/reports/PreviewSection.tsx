@@ -7,7 +7,8 @@ import { Column, Row } from '@/components/Layout';
 import { StatRow } from '@/components/StatRow';
 import { TimeChart } from '@/components/TimeChart';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { Bar, ReportPhoto, ReportSection } from '@/lib/reports/model';
+import type { Bar, ReportPhoto, ReportSection, Statistic } from '@/lib/reports/model';
+import { splitIntoChunks } from '@/lib/reports/sections/chunks';
 
 import { Photo, PHOTO_ASPECT_RATIO } from '../measurements/Photo';
 import { PreviewTableHeader } from './PreviewTable';
@@ -41,10 +42,15 @@ function PhotoGrid({ photos }: { photos: ReportPhoto[] }): ReactElement {
   );
 }
 
-function renderBody(section: ReportSection): ReactElement | ReactElement[] | null {
+/** Rows of three, except that four figures form a square. */
+function splitStatistics(statistics: Statistic[]): Statistic[][] {
+  return splitIntoChunks(statistics, statistics.length === 4 ? 2 : 3);
+}
+
+function renderBody(section: ReportSection): ReactElement | ReactElement[] {
   switch (section.type) {
     case 'statistics':
-      return section.statistics.length > 0 ? <StatRow stats={section.statistics} /> : null;
+      return splitStatistics(section.statistics).map((stats, index) => <StatRow key={index} stats={stats} />);
     case 'table':
       return <PreviewTableHeader columns={section.columns} />;
     case 'chart':

@@ -16,6 +16,11 @@ interface RowTexts {
   note: string;
 }
 
+/** Non-breaking spaces keep a label on one line with its value. */
+function formatLabeledDetail(label: string, text: string): string {
+  return `${label}: ${text}`.replaceAll(' ', '\u00A0').replaceAll('\n', ', ');
+}
+
 /** A phone has room for a few columns. The details and the note go below them. */
 function splitCells(columns: readonly TableColumn[], cells: readonly string[]): RowTexts {
   const allCells = columns.map((column, index) => ({ ...column, text: cells[index] ?? '' }));
@@ -25,7 +30,9 @@ function splitCells(columns: readonly TableColumn[], cells: readonly string[]): 
     label,
     values,
     details: joinDetails(
-      details.map((cell) => (cell.detail === 'labeled' ? `${cell.label}\u00A0${cell.text}` : cell.text)),
+      details.map((cell) =>
+        cell.detail === 'labeled' ? formatLabeledDetail(cell.label, cell.text) : cell.text,
+      ),
     ),
     note: allCells.find(({ type }) => type === 'note')?.text ?? '',
   };

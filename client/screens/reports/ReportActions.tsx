@@ -1,5 +1,6 @@
 import { Oswald_600SemiBold } from '@expo-google-fonts/oswald/600SemiBold';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { useUi } from '@/components/UiContext';
@@ -15,6 +16,9 @@ import { useIsProlonged } from './useIsProlonged';
 import { useShareMenu } from './useShareMenu';
 import { WorkProgress } from './WorkProgress';
 
+/** On a narrower screen, icons would push the third Spanish label to a second row. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 interface ReportActionsProps {
   getReport: () => Report | Promise<Report>;
   isDisabled?: boolean;
@@ -25,6 +29,7 @@ export function ReportActions({ getReport, isDisabled = false }: ReportActionsPr
   const stores = useStores();
   const { t } = useLocalization();
   const { haptics } = useUi();
+  const { width, fontScale } = useWindowDimensions();
   const { runAction, isRunning } = useAction();
   const showShareMenu = useShareMenu(runAction);
   const showsProgress = useIsProlonged(isRunning);
@@ -47,36 +52,33 @@ export function ReportActions({ getReport, isDisabled = false }: ReportActionsPr
     showShareMenu({ title: report.title, subtitle: report.summary, files });
   }
 
+  const actions = [
+    { name: 'export', icon: 'download', variant: 'primary', work: exportAndOfferSharing },
+    {
+      name: 'print',
+      icon: 'printer',
+      variant: 'secondary',
+      work: (report: Report) => printReport(stores, report, options),
+    },
+    { name: 'share', icon: 'share', variant: 'secondary', work: offerSharing },
+  ] as const;
+
   return (
     <>
       {showsProgress && <WorkProgress fraction={fraction} />}
       <ButtonRow>
-        <Button
-          grows
-          size="small"
-          icon="download"
-          label={t('reports.actions.export')}
-          isDisabled={isDisabled || showsProgress}
-          onPress={() => runWithReport(exportAndOfferSharing)}
-        />
-        <Button
-          grows
-          size="small"
-          variant="secondary"
-          icon="printer"
-          label={t('reports.actions.print')}
-          isDisabled={isDisabled || showsProgress}
-          onPress={() => runWithReport((report) => printReport(stores, report, options))}
-        />
-        <Button
-          grows
-          size="small"
-          variant="secondary"
-          icon="share"
-          label={t('reports.actions.share')}
-          isDisabled={isDisabled || showsProgress}
-          onPress={() => runWithReport(offerSharing)}
-        />
+        {actions.map(({ name, icon, variant, work }) => (
+          <Button
+            key={name}
+            grows
+            size="small"
+            variant={variant}
+            icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
+            label={t(`reports.actions.${name}`)}
+            isDisabled={isDisabled || showsProgress}
+            onPress={() => runWithReport(work)}
+          />
+        ))}
       </ButtonRow>
     </>
   );

@@ -1,7 +1,6 @@
 import Mustache from 'mustache';
 
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
-import { joinDetails } from '@/lib/program/names';
 import type { Language } from '@/lib/settings/types';
 
 import { type PhotosSection, type Report, type ReportSection } from '../model';
@@ -39,11 +38,11 @@ const PAGE_TEMPLATE = `<!doctype html>
 @font-face { font-family: Oswald; font-weight: 600; src: url(data:font/ttf;base64,{{{fontBase64}}}); }
 ${REPORT_STYLES}</style>
 </head>
-<body>
+<body class="{{kind}}">
 <header>
 <div class="masthead">${LOGO_SVG}<p class="wordmark">ROUND<span>BOOK</span></p><p class="caption">{{createdLabel}}</p></div>
 <h1>{{title}}</h1>
-<p class="subtitle">{{subtitle}}</p>
+<p class="subtitle">{{subtitle}}{{#summary}} · <span>{{.}}</span>{{/summary}}</p>
 </header>
 <main>
 {{{sectionsHtml}}}</main>
@@ -150,8 +149,10 @@ export async function renderHtml(report: Report, options: HtmlOptions): Promise<
   }
   return Mustache.render(PAGE_TEMPLATE, {
     ...options,
+    kind: report.kind,
     title: report.title,
-    subtitle: joinDetails([report.subtitle, report.summary]),
+    subtitle: report.subtitle,
+    summary: report.summary,
     sectionsHtml,
   });
 }

@@ -5,6 +5,7 @@ import { formatScheduleName } from '@/lib/program/names';
 
 import { formatLabelWithUnit, NO_VALUE, type LabeledChange, type ReportContext } from '../context';
 import { createTableRows, type TableColumn, type TableSection } from '../model';
+import { splitIntoChunks } from '../sections/chunks';
 import { formatTestLabel, type FitTestRow } from '../sections/fitTestChanges';
 import type { ProgramOutcome } from './outcomes';
 
@@ -114,15 +115,13 @@ export function createComparisonTables(
   outcomes: readonly ProgramOutcome[],
 ): TableSection[] {
   if (outcomes.length < 2) return [];
-  const { t } = context;
-  const tableCount = Math.ceil(outcomes.length / PROGRAMS_PER_TABLE);
-  return Array.from({ length: tableCount }, (_, index) =>
+  const title = context.t('reports.sections.comparison');
+  const chunks = splitIntoChunks(outcomes, PROGRAMS_PER_TABLE);
+  return chunks.map((chunk, index) =>
     createComparisonTable(
       context,
-      outcomes.slice(index * PROGRAMS_PER_TABLE, (index + 1) * PROGRAMS_PER_TABLE),
-      tableCount > 1
-        ? `${t('reports.sections.comparison')} (${index + 1}/${tableCount})`
-        : t('reports.sections.comparison'),
+      chunk,
+      chunks.length > 1 ? `${title} (${index + 1}/${chunks.length})` : title,
     ),
   );
 }

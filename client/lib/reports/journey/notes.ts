@@ -49,7 +49,7 @@ export function createNoteTable(
     title: t('reports.sections.notes'),
     columns: [
       { type: 'date', label: t('reports.columns.date') },
-      { type: 'text', label: t('reports.columns.record') },
+      { type: 'text', label: t('reports.columns.record'), detail: 'plain' },
       { type: 'note', label: t('reports.columns.note'), detail: 'plain' },
     ],
     ...createTableRows(notes, ({ date, source, note }) => ({

@@ -43,7 +43,6 @@ export function RestoreReview({ preview, currentSummary }: RestoreReviewProps): 
           message={t('restore.missingPhotosMessage')}
         />
       )}
-      <SummaryTable title="" columns={[...currentColumns, { title: t('restore.columns.backup'), summary }]} />
       {currentDate && currentDate > (summary.latestDate ?? '') && (
         <Banner
           icon="clock"
@@ -51,6 +50,7 @@ export function RestoreReview({ preview, currentSummary }: RestoreReviewProps): 
           message={t('restore.newerRecords.message', { date: dates.formatDate(currentDate) })}
         />
       )}
+      <SummaryTable title="" columns={[...currentColumns, { title: t('restore.columns.backup'), summary }]} />
       {currentSummary && hasRecords(currentSummary) && (
         <Banner
           icon="shield"

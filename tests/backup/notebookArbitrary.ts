@@ -36,7 +36,10 @@ const settings = fc.record({
   reminderOn: fc.boolean(),
   reminderTime: time,
   vibrate: fc.boolean(),
-  weightGoal: optional(fc.record({ weight: value, units, direction: fc.constantFrom('down', 'up') })),
+  // drizzle rejects a value without a prototype, which neither the app nor the archive reader creates.
+  weightGoal: optional(
+    fc.record({ weight: value, units, direction: fc.constantFrom('down', 'up') }, { noNullPrototype: true }),
+  ),
   lastBackup: fc.constant(null),
 });
 

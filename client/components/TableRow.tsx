@@ -18,7 +18,7 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
   const isHeader = variant === 'header';
   const labelVariant = variant === 'total' ? 'bodyStrong' : 'body';
   return (
-    <Row accessible gap="xs" style={[styles.row, !isHeader && styles.ruled]}>
+    <Row accessible wraps justify="flex-end" gap="none" style={[styles.row, !isHeader && styles.ruled]}>
       <AppText
         variant={isHeader ? 'caption' : labelVariant}
         style={[styles.label, isHeader && styles.headerText]}
@@ -42,8 +42,9 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   ruled: { borderTopColor: colors.border, borderTopWidth: 1 },
-  label: { flex: 1.4 },
-  value: { flex: 1 },
+  // With large text the figures move to a line under the label.
+  label: { flexGrow: 1, flexBasis: '28%' },
+  value: { minWidth: '23%', paddingLeft: 6 },
   valueText: { fontSize: 15 },
   headerText: { fontFamily: fontFamilies.bodyStrong, fontSize: 12 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, minHeights, radii, spacing } from '@/constants/theme';
 
@@ -36,8 +36,19 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-/** Two fields side by side. Pass one child to leave the second column empty. */
+const MAX_PAIR_FONT_SCALE = 1.3;
+
+/** Two fields side by side, or stacked with large text. Without `second`, its column stays empty. */
 export function FieldPair({ first, second }: { first: ReactNode; second?: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > MAX_PAIR_FONT_SCALE) {
+    return (
+      <Column gap="md">
+        {first}
+        {second}
+      </Column>
+    );
+  }
   return (
     <Row gap="md" align="flex-start">
       <Column fills>{first}</Column>

@@ -67,7 +67,6 @@ export function createHistory(
       status: 'archived',
       loggedDayCount: PROGRAM_DAY_COUNT,
       skippedDayIndexes: [19, 45, 46, 73],
-      repBonus: 0,
     }),
   );
 

@@ -22,8 +22,6 @@ export interface ProgramPlan extends Omit<Program, 'createdAt'> {
   skippedDayIndexes?: number[];
   /** Each of these days is preceded by one date without a workout. */
   delayedDayIndexes?: number[];
-  /** The extra repetitions that the user can do at the start of the program. */
-  repBonus: number;
 }
 
 const EXERCISES = getBundledExercises();
@@ -69,14 +67,26 @@ function createDayEntries(plan: ProgramPlan, { dayIndex, workouts }: ScheduleDay
   }));
 }
 
+/** An archived program ends at the strength at which the current one starts. */
+function getStrength(
+  { status }: ProgramPlan,
+  dayIndex: number,
+): { extraReps: number; weightedReps: number; weight: number } {
+  const weekIndex = Math.floor((dayIndex - 1) / 7);
+  const phaseIndex = Math.floor(weekIndex / 5);
+  return status === 'archived'
+    ? { extraReps: phaseIndex, weightedReps: 8, weight: 5 + 2.5 * phaseIndex }
+    : { extraReps: 2 + Math.floor(weekIndex / 2), weightedReps: 10, weight: 10 + 5 * phaseIndex };
+}
+
 function createSetResults(plan: ProgramPlan, entry: WorkoutEntry): SetResult[] {
   const { programId, dayIndex, workoutIndex, performedDate: date } = entry;
-  const weekIndex = Math.floor((dayIndex - 1) / 7);
+  const { extraReps, weightedReps, weight } = getStrength(plan, dayIndex);
   const createdAt = toInstant(date, getWorkoutTime(dayIndex, workoutIndex));
   return EXERCISES.filter(({ workoutName }) => workoutName === entry.workoutName).flatMap((exercise) => {
     const ease = Math.floor(getNoise(exercise.sortIndex) * 3);
     const baseReps = /pull-up|chin-up/i.test(exercise.name) ? 2 : 6;
-    const bodyweightReps = baseReps + ease + plan.repBonus + Math.floor(weekIndex / 2);
+    const bodyweightReps = baseReps + ease + extraReps;
     return Array.from({ length: exercise.setCount }, (_, setIndex) => ({
       programId,
       dayIndex,
@@ -84,8 +94,8 @@ function createSetResults(plan: ProgramPlan, entry: WorkoutEntry): SetResult[] {
       exerciseId: exercise.id,
       setIndex,
       date,
-      reps: exercise.isWeighted ? 8 + plan.repBonus : bodyweightReps - setIndex,
-      weight: exercise.isWeighted ? 10 + 5 * (ease + Math.floor(weekIndex / 5)) : null,
+      reps: exercise.isWeighted ? weightedReps : bodyweightReps - setIndex,
+      weight: exercise.isWeighted ? weight + 5 * ease : null,
       units: 'imperial' as const,
       createdAt,
     }));

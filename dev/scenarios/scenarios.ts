@@ -12,7 +12,7 @@ export interface Scenario {
   settings: Partial<Settings>;
 }
 
-const CURRENT_PROGRAM = { id: 'current-program', status: 'active', bonus: false, repBonus: 2 } as const;
+const CURRENT_PROGRAM = { id: 'current-program', status: 'active', bonus: false } as const;
 const SETTINGS_WITH_GOAL: Partial<Settings> = {
   units: 'imperial',
   weightGoal: { weight: 172, units: 'imperial', direction: 'down' },

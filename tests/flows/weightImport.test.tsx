@@ -58,6 +58,17 @@ describe('weight import', () => {
     expect(dumpStorage(app.fakes)).toEqual(dumpBeforeImport);
   });
 
+  it('shows a message and still offers Undo when it fails', async () => {
+    const app = await openFile(CSV);
+    await pressButton(app, 'Import 2 entries');
+    app.fakes.faults.failWrite(1);
+
+    await pressButton(app, 'Undo import');
+
+    expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo import' })).toBeEnabled();
+  });
+
   it('finds nothing new in a file that was already imported', async () => {
     const app = await openFile(CSV);
     await pressButton(app, 'Import 2 entries');

@@ -62,6 +62,18 @@ export function PreviewLists({ preview }: { preview: ImportPreview }): ReactElem
 
   return (
     <>
+      {/* No count above mentions shortened notes, so they come first. */}
+      <RowSection
+        title={t('weightImport.sections.shortened')}
+        rows={shortenedRows}
+        renderRow={({ lineNumber }) => (
+          <ListRow
+            leading={<Icon name="scissors" size={20} color="accentText" />}
+            title={t('weightImport.rows.shortened', { lineNumber })}
+            subtitle={t('weightImport.rows.shortenedDetail', { maxLength: MAX_WEIGHT_NOTE_LENGTH })}
+          />
+        )}
+      />
       <RowSection
         title={t('weightImport.sections.new')}
         rows={latestRows}
@@ -75,17 +87,6 @@ export function PreviewLists({ preview }: { preview: ImportPreview }): ReactElem
             leading={<Icon name="alert-circle" size={20} color="danger" />}
             title={t('weightImport.rows.skipped', { lineNumber: row.lineNumber })}
             subtitle={describeSkippedRow(row, t)}
-          />
-        )}
-      />
-      <RowSection
-        title={t('weightImport.sections.shortened')}
-        rows={shortenedRows}
-        renderRow={({ lineNumber }) => (
-          <ListRow
-            leading={<Icon name="scissors" size={20} color="accentText" />}
-            title={t('weightImport.rows.shortened', { lineNumber })}
-            subtitle={t('weightImport.rows.shortenedDetail', { maxLength: MAX_WEIGHT_NOTE_LENGTH })}
           />
         )}
       />

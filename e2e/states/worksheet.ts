@@ -26,7 +26,7 @@ async function logTwoSets(page: Page, t: Translate): Promise<void> {
 async function openMenuItem(page: Page, t: Translate, label: string): Promise<void> {
   await openWorksheet(page, t);
   await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 1 }));
-  await pressButton(page, t('common.more'));
+  await page.getByRole('button', { name: t('common.more'), exact: true }).last().click();
   await pressButton(page, label);
 }
 
@@ -108,7 +108,7 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     open: async (page, t) => {
       await logTwoSets(page, t);
-      await pressButton(page, t('common.more'));
+      await page.getByRole('button', { name: t('common.more'), exact: true }).last().click();
       await waitForText(page, t('worksheet.finishEarly'));
     },
   },

@@ -43,12 +43,12 @@ describe('the printed worksheet', () => {
     ]);
   });
 
-  it('has six blank columns without results', async () => {
+  it('has five blank columns without results', async () => {
     const { stores } = await createTestStores();
 
     const { columns } = getTable(await loadWorksheetReport(stores, WORKOUT_NAME));
 
-    expect(columns.filter(({ type }) => type === 'writeIn')).toHaveLength(6);
+    expect(columns.filter(({ type }) => type === 'writeIn')).toHaveLength(5);
   });
 
   it('has a row for each set, named in the app’s language', async () => {

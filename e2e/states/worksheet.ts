@@ -26,7 +26,10 @@ async function logTwoSets(page: Page, t: Translate): Promise<void> {
 async function openMenuItem(page: Page, t: Translate, label: string): Promise<void> {
   await openWorksheet(page, t);
   await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 1 }));
-  await page.getByRole('button', { name: t('common.more'), exact: true }).last().click();
+  await page
+    .getByRole('button', { name: t('common.more'), exact: true })
+    .last()
+    .click();
   await pressButton(page, label);
 }
 
@@ -64,7 +67,7 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     open: async (page, t) => {
       await logTwoSets(page, t);
-      await pressButton(page, /^[\d.]+ lb$/);
+      await pressButton(page, `${t('worksheet.weight.label')}:`);
       await page.getByRole('textbox', { name: t('worksheet.weight.label') }).fill('22,5');
       await waitForText(page, t('common.numberErrors.comma'));
     },
@@ -108,7 +111,10 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     open: async (page, t) => {
       await logTwoSets(page, t);
-      await page.getByRole('button', { name: t('common.more'), exact: true }).last().click();
+      await page
+        .getByRole('button', { name: t('common.more'), exact: true })
+        .last()
+        .click();
       await waitForText(page, t('worksheet.finishEarly'));
     },
   },

@@ -8,15 +8,27 @@ import { renderApp, type TestApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 import { storeResults, WORKOUT_NAME } from '../support/worksheets';
 
+const SHEET_DISMISSAL_MS = 100;
+
 /** In Classic, Eccentric Upper is on days 29 and 36, and Triometrics, which has no list, is on day 37. */
 function startAtDay(firstDayIndex: number) {
   return async (device: FakeDevice) => {
     const { stores } = await launchStores(device);
-    await startProgram(stores, { scheduleId: 'classic', bonus: false, startDate: '2026-12-06', firstDayIndex });
+    await startProgram(stores, {
+      scheduleId: 'classic',
+      bonus: false,
+      startDate: '2026-12-06',
+      firstDayIndex,
+    });
     const exercises = getBundledExercises().filter(({ workoutName }) => workoutName === WORKOUT_NAME);
     await storeResults(
       stores,
-      exercises.map(({ id, isWeighted }, index) => ({ dayIndex: 29, exerciseId: id, reps: 5 + index, weight: isWeighted ? 20 : null })),
+      exercises.map(({ id, isWeighted }, index) => ({
+        dayIndex: 29,
+        exerciseId: id,
+        reps: 5 + index,
+        weight: isWeighted ? 20 : null,
+      })),
     );
   };
 }
@@ -36,11 +48,15 @@ async function openMenuItem(label: string) {
   const app = await openWorksheet();
   await pressButton(app, 'More');
   await pressButton(app, label);
+  await app.advanceClock(SHEET_DISMISSAL_MS);
   return app;
 }
 
 function selectSets({ fakes }: TestApp, dayIndex = 36) {
-  return fakes.sql.selectRows('select exercise_id, reps, weight from set_results where day_index = ? order by rowid', [dayIndex]);
+  return fakes.sql.selectRows(
+    'select exercise_id, reps, weight from set_results where day_index = ? order by rowid',
+    [dayIndex],
+  );
 }
 
 describe('the worksheet', () => {
@@ -75,7 +91,9 @@ describe('the worksheet', () => {
     await app.relaunch();
     await pressButton(app, 'Continue worksheet');
 
-    expect(screen.getByRole('button', { name: 'Standard Push-Ups, Last time 5, Logged, 6, Best' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Standard Push-Ups, Last time 5, Logged, 6, Best' }),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Standard Pull-Ups, Last time 6, Skipped' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Log 7 × 20 lb' })).toBeOnTheScreen();
   });
@@ -83,7 +101,7 @@ describe('the worksheet', () => {
   it('logs a typed weight', async () => {
     const app = await openWorksheet();
     await pressButton(app, /^Military Press/);
-    await pressButton(app, '20 lb');
+    await pressButton(app, 'Weight: 20 lb');
 
     fireEvent.changeText(screen.getByLabelText('Weight'), '21.25');
     await pressButton(app, 'Log 7 × 21.25 lb');
@@ -94,7 +112,7 @@ describe('the worksheet', () => {
   it('rejects a comma in the weight', async () => {
     const app = await openWorksheet();
     await pressButton(app, /^Military Press/);
-    await pressButton(app, '20 lb');
+    await pressButton(app, 'Weight: 20 lb');
 
     fireEvent.changeText(screen.getByLabelText('Weight'), '22,5');
 
@@ -165,7 +183,10 @@ describe('the worksheet', () => {
 
     await pressButton(app, 'Export');
 
-    expect((await app.services.files.listFileNames('exports')).sort()).toEqual(['worksheet-2027-01-10.csv', 'worksheet-2027-01-10.html']);
+    expect((await app.services.files.listFileNames('exports')).sort()).toEqual([
+      'worksheet-2027-01-10.csv',
+      'worksheet-2027-01-10.html',
+    ]);
   });
 });
 

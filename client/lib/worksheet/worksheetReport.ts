@@ -12,10 +12,12 @@ import { getSetRows, type SetRow } from './worksheetRows';
 export const PRINTED_SESSION_COUNT = 3;
 /** Blank columns fill what the results leave free. */
 const VALUE_COLUMN_COUNT = 6;
+/** More would make the exercise names wrap. */
+const MAX_BLANK_COLUMN_COUNT = 5;
 const BLANK_DATE_LABEL = '____ / ____';
 const MISSING_RESULT = '–';
 
-export interface WorksheetReportData {
+interface WorksheetReportData {
   workoutName: string;
   exercises: Exercise[];
   /** Newest first. */
@@ -52,10 +54,11 @@ export function createWorksheetReport(
   const sessions = groupSessions(latestSets.filter(({ exerciseId }) => listedIds.has(exerciseId)))
     .slice(0, PRINTED_SESSION_COUNT)
     .reverse();
+  const blankColumnCount = Math.min(VALUE_COLUMN_COUNT - sessions.length, MAX_BLANK_COLUMN_COUNT);
   const columns: TableColumn[] = [
     { type: 'text', label: t('worksheet.report.exercise') },
     ...sessions.map(({ date }): TableColumn => ({ type: 'number', label: dates.formatDate(date) })),
-    ...Array<TableColumn>(VALUE_COLUMN_COUNT - sessions.length).fill({
+    ...Array<TableColumn>(blankColumnCount).fill({
       type: 'writeIn',
       label: BLANK_DATE_LABEL,
     }),
@@ -65,8 +68,8 @@ export function createWorksheetReport(
   return {
     kind: 'worksheet',
     title,
-    subtitle: t('worksheet.exerciseCount', { count: listedIds.size }),
-    summary: t('worksheet.report.summary', { workoutName: title }),
+    subtitle: t('reports.titles.worksheet'),
+    summary: t('worksheet.report.summary', { workoutName: title, count: listedIds.size }),
     sections: [
       {
         type: 'table',

@@ -30,10 +30,11 @@ function describePosition({ exerciseNumber, setIndex, setCount }: SetRow, t: Tra
   return `${exercise} · ${t('worksheet.setNumber', { setNumber: setIndex + 1, setCount })}`;
 }
 
-function describeHistory({ lastTime, best }: SetRow, units: Units, t: Translate): string {
-  if (!lastTime || !best) return t('worksheet.firstTime');
+/** One text per result, so that a line breaks between them rather than inside one. */
+function describeHistory({ lastTime, best }: SetRow, units: Units, t: Translate): string[] {
+  if (!lastTime || !best) return [t('worksheet.firstTime')];
   const lastResult = t('worksheet.lastTime', { result: formatSet(lastTime, units) });
-  return `${lastResult} · ${t('worksheet.bestResult', { result: formatSet(best, units) })}`;
+  return [`${lastResult} ·`, t('worksheet.bestResult', { result: formatSet(best, units) })];
 }
 
 export function ActiveSetCard({ row, draft, onChangeDraft, onClear }: ActiveSetCardProps): ReactElement {
@@ -58,7 +59,13 @@ export function ActiveSetCard({ row, draft, onChangeDraft, onClear }: ActiveSetC
             onPress={() => navigation.navigate('ExerciseHistory', { exerciseId: exercise.id })}
           />
         </Row>
-        <AppText variant="caption">{describeHistory(row, units, t)}</AppText>
+        <Row accessible wraps gap="xs">
+          {describeHistory(row, units, t).map((text) => (
+            <AppText key={text} variant="caption">
+              {text}
+            </AppText>
+          ))}
+        </Row>
       </Column>
       <SetInputs draft={draft} onChange={onChangeDraft} />
       {row.result && (

@@ -13,6 +13,8 @@ import type { WorksheetEditor } from '@/store/worksheetEditor';
 
 import { Stepper } from './Stepper';
 
+const EMPTY_VALUE = '–';
+
 interface SetInputsProps {
   draft: SetDraft;
   onChange: WorksheetEditor['updateDraft'];
@@ -48,7 +50,7 @@ export function SetInputs({ draft, onChange }: SetInputsProps): ReactElement {
   }
 
   function renderStepper(field: DraftField): ReactElement {
-    const value = draft[field].trim() || '0';
+    const value = draft[field].trim() || EMPTY_VALUE;
     return (
       <Stepper
         decreaseLabel={t(`worksheet.${field}.decrease`)}
@@ -56,6 +58,10 @@ export function SetInputs({ draft, onChange }: SetInputsProps): ReactElement {
         onStep={(direction) => onChange((current) => stepDraft(current, field, direction))}
       >
         <Touchable
+          aria-label={t('common.labelAndValue', {
+            label: t(`worksheet.${field}.label`),
+            value: `${value} ${units[field]}`,
+          })}
           accessibilityHint={t('worksheet.typeHint')}
           aria-live="polite"
           style={styles.valueButton}
@@ -84,5 +90,5 @@ export function SetInputs({ draft, onChange }: SetInputsProps): ReactElement {
 
 const styles = StyleSheet.create({
   valueButton: { justifyContent: 'center' },
-  value: { fontSize: 20, lineHeight: 24, letterSpacing: -0.5 },
+  value: { fontSize: 20, lineHeight: 24 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -24,7 +24,12 @@ function getRowState({ result }: SetRow): 'pending' | 'done' | 'skipped' {
   return isCompletedSet(result) ? 'done' : 'skipped';
 }
 
-function SetRowItem({ row, onPress }: { row: SetRow; onPress: () => void }): ReactElement {
+interface SetRowItemProps extends Pick<SetRowListProps, 'onSelect'> {
+  row: SetRow;
+}
+
+/** Memoized, so that a stepper press renders only the active set. */
+const SetRowItem = memo(function SetRowItem({ row, onSelect }: SetRowItemProps): ReactElement {
   const { t } = useLocalization();
   const units = useUnits();
   const { exercise, setIndex, setCount, result, lastTime, isPersonalBest } = row;
@@ -39,14 +44,18 @@ function SetRowItem({ row, onPress }: { row: SetRow; onPress: () => void }): Rea
   const accessibleName = [exercise.name, caption, stateLabel, value, isPersonalBest && t('worksheet.best')];
 
   return (
-    <Touchable aria-label={accessibleName.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={accessibleName.filter(Boolean).join(', ')}
+      onPress={() => onSelect(row.id)}
+      style={styles.row}
+    >
       <StateIcon state={state} />
       <Row fills wraps gap="none" style={styles.texts}>
         <Column style={styles.titles}>
           <AppText variant="bodyStrong">{exercise.name}</AppText>
           {caption ? <AppText variant="caption">{caption}</AppText> : null}
         </Column>
-        <Row wraps justify="flex-end" style={styles.result}>
+        <Row wraps justify="flex-end" gap="none" style={[styles.result, isPersonalBest && styles.bestResult]}>
           {isPersonalBest && <Badge tone="success" icon="award" label={t('worksheet.best')} />}
           {state === 'skipped' && <AppText variant="caption">{stateLabel}</AppText>}
           {value && (
@@ -58,14 +67,14 @@ function SetRowItem({ row, onPress }: { row: SetRow; onPress: () => void }): Rea
       </Row>
     </Touchable>
   );
-}
+});
 
 export function SetRowList({ rows, onSelect }: SetRowListProps): ReactElement | null {
   if (rows.length === 0) return null;
   return (
     <RowGroup>
       {rows.map((row) => (
-        <SetRowItem key={row.id} row={row} onPress={() => onSelect(row.id)} />
+        <SetRowItem key={row.id} row={row} onSelect={onSelect} />
       ))}
     </RowGroup>
   );
@@ -83,6 +92,8 @@ const styles = StyleSheet.create({
   texts: { columnGap: spacing.sm },
   // The name wraps down to this width before the result moves to a line of its own.
   titles: { flexBasis: 110, flexGrow: 1 },
-  result: { marginLeft: 'auto', maxWidth: '100%' },
+  result: { marginLeft: 'auto', maxWidth: '100%', columnGap: spacing.sm },
+  // The badge moves above a long result.
+  bestResult: { maxWidth: '44%' },
   value: { fontSize: 15, letterSpacing: -0.5 },
 });

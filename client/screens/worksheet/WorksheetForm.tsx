@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -20,12 +18,10 @@ import { getActiveSet, type WorksheetEditor } from '@/store/worksheetEditor';
 import { ActiveSetCard } from './ActiveSetCard';
 import { EmptyWorksheet } from './EmptyWorksheet';
 import { SetRowList } from './SetRowList';
+import { useCardScroll } from './useCardScroll';
 import { useWorksheetActions } from './useWorksheetActions';
 import { WorksheetFooter } from './WorksheetFooter';
 import { WorksheetMenu } from './WorksheetMenu';
-
-/** The share of the window's height that stays visible above the active set, for the rows just logged. */
-const SCROLL_MARGIN_RATIO = 1 / 6;
 
 function ProgressHeader({ rows }: { rows: readonly SetRow[] }): ReactElement {
   const { t } = useLocalization();
@@ -67,9 +63,8 @@ export function WorksheetForm({ editor, title, workoutName }: WorksheetFormProps
   const actions = useWorksheetActions(editor);
   const state = useStore(editor.state);
   const activeSet = getActiveSet(state, useUnits());
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const scrollMargin = useWindowDimensions().height * SCROLL_MARGIN_RATIO;
-  const isMotionReduced = useReducedMotion();
+  const { scrollRef, scrollToCard } = useCardScroll(state.activeRowId);
+  const selectRow = useCallback((rowId: string) => void editor.selectRow(rowId), [editor]);
   const { rows } = state;
 
   if (rows.length === 0) {
@@ -81,14 +76,6 @@ export function WorksheetForm({ editor, title, workoutName }: WorksheetFormProps
         />
       </Screen>
     );
-  }
-
-  function scrollToCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ y: Math.max(layout.y - scrollMargin, 0), animated: !isMotionReduced });
-  }
-
-  function selectRow(rowId: string): void {
-    void editor.selectRow(rowId);
   }
 
   const activeIndex = activeSet ? rows.indexOf(activeSet.row) : -1;

@@ -1,12 +1,7 @@
 import { failEachWrite } from '../../tests/support/failEachWrite';
+import { getWorkoutKey } from '../../tests/support/programs';
 import { createTestStores } from '../../tests/support/testStores';
-import {
-  getWorkoutKey,
-  PRESS_ID,
-  PUSH_UPS_ID,
-  storeResults,
-  WORKOUT_NAME,
-} from '../../tests/support/worksheets';
+import { PRESS_ID, PUSH_UPS_ID, storeResults, WORKOUT_NAME } from '../../tests/support/worksheets';
 import { editExercise, setExerciseHidden } from './exercises';
 import { startProgram } from './programs';
 import type { Stores } from './stores';

@@ -4,6 +4,7 @@ import { getBundledExercises } from '@/lib/worksheet/bundledExercises';
 import { startProgram } from '@/store/programs';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeServices';
+import { confirmDialog, pressButton } from '../support/controls';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 import { storeResults, WORKOUT_NAME } from '../support/worksheets';
@@ -31,11 +32,6 @@ function startAtDay(firstDayIndex: number) {
       })),
     );
   };
-}
-
-async function pressButton(app: TestApp, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await app.settle();
 }
 
 async function openWorksheet() {
@@ -227,7 +223,7 @@ describe('the exercise list', () => {
     await pressButton(app, /^Military Press/);
 
     await pressButton(app, 'Remove exercise');
-    await pressButton(app, 'Remove');
+    await confirmDialog(app, 'Remove');
 
     expect(await screen.findByRole('button', { name: 'Put Military Press back' })).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
 import { upsertSetResult } from '@/database/repositories/setResults';
-import type { WorkoutKey } from '@/lib/program/types';
 import type { CompletedSet, Exercise, SetResult } from '@/lib/worksheet/types';
 import type { Stores } from '@/store/stores';
+
+import { getWorkoutKey } from './programs';
 
 export const WORKOUT_NAME = 'Eccentric Upper';
 export const PUSH_UPS_ID = 'Eccentric Upper/Standard Push-Ups';
@@ -34,12 +35,6 @@ export function createSet(fields: Partial<CompletedSet> = {}): CompletedSet {
     createdAt: '2027-01-03T12:00:00.000Z',
     ...fields,
   };
-}
-
-export function getWorkoutKey(stores: Stores, dayIndex: number): WorkoutKey {
-  const log = stores.program.getState().log;
-  if (!log) throw new Error('getWorkoutKey needs a current program');
-  return { programId: log.program.id, dayIndex, workoutIndex: 0 };
 }
 
 /** Stores results in the current program. Omitted fields are those of `createSet`. */

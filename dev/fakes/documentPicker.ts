@@ -4,7 +4,7 @@ import { toBytes } from './bytes';
 import { takeQueuedResult, type Fake } from './fake';
 import { FILE_SYSTEM_FULL_MESSAGE, type Faults } from './faults';
 
-export interface FakeDocument {
+interface FakeDocument {
   name: string;
   content: string | Uint8Array;
   /** The size that the provider reports. Defaults to the size of `content`. */

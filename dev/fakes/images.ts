@@ -28,7 +28,7 @@ export function createStubJpeg(size: ImageSize, label = ''): Uint8Array {
   return concatBytes([ONE_PIXEL_JPEG.subarray(0, 2), segmentHeader, comment, ONE_PIXEL_JPEG.subarray(2)]);
 }
 
-export function parseStubJpeg(bytes: Uint8Array): { size: ImageSize; label: string } {
+function parseStubJpeg(bytes: Uint8Array): { size: ImageSize; label: string } {
   const match = /<(\d+)x(\d+) ([^>]*)>/.exec(decodeText(bytes));
   if (!match) throw new Error('Cannot decode the image: createStubJpeg did not produce these bytes');
   return { size: { width: Number(match[1]), height: Number(match[2]) }, label: match[3] ?? '' };

@@ -8,7 +8,7 @@ import type {
 
 import { createEmitter, type Fake } from './fake';
 
-export interface DeliveredNotification extends DailyReminder {
+interface DeliveredNotification extends DailyReminder {
   deliveredAt: LocalDateTime;
 }
 

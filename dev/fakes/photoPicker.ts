@@ -4,7 +4,7 @@ import { takeQueuedResult, type Fake } from './fake';
 import { createStubJpeg } from './images';
 
 /** Image bytes, or the size of a stub image. */
-export type FakePhoto = Uint8Array | ImageSize;
+type FakePhoto = Uint8Array | ImageSize;
 
 export interface PhotoPickerControls {
   /** Sets the next result of the camera or the library. With nothing queued, the picker is cancelled. */

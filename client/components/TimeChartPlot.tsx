@@ -22,6 +22,8 @@ export function TimeChartPlot({ width, height, plot, layout, hasTrend }: TimeCha
   const { dates } = useUi();
   const gradientId = useId();
   const { valueTicks, dateTicks, dots, linePath, areaPath, lineEnd } = layout;
+  const spansYears = new Set(dateTicks.map(({ date }) => date.slice(0, 4))).size > 2;
+  const formatTickDate = spansYears ? dates.formatFullDate : dates.formatDate;
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -40,7 +42,7 @@ export function TimeChartPlot({ width, height, plot, layout, hasTrend }: TimeCha
       ))}
       {dateTicks.map(({ date, x, textAnchor }) => (
         <Text key={date} x={x} y={height - 4} textAnchor={textAnchor} {...labelProps}>
-          {dates.formatDate(date)}
+          {formatTickDate(date)}
         </Text>
       ))}
       {areaPath && <Path d={areaPath} fill={`url(#${gradientId})`} />}

@@ -17,7 +17,7 @@ import { createWeightSeries, type WeightSeries } from '@/lib/weight/weightSeries
 import type { Stores } from './stores';
 import { readProgramWeightEndpoints } from './weights';
 
-export interface WeightPage {
+interface WeightPage {
   /** Newest first. */
   rows: DiaryRow[];
   hasMore: boolean;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,15 +9,12 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { useContentStyle } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useQuery } from '@/hooks/useQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useLocalization } from '@/hooks/useStores';
 import type { FitTest } from '@/lib/fitTests/types';
 import { loadFitTestPage } from '@/store/fitTests';
-import type { Stores } from '@/store/stores';
 
 import { FitTestSummary } from './FitTestSummary';
-
-const FIRST_PAGE_ROW_COUNT = 10;
 
 function FitTestRow({ fitTest: { id, date, results } }: { fitTest: FitTest }): ReactElement {
   const { t, dates } = useLocalization();
@@ -38,9 +35,7 @@ export function FitTestList(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
-  const loadPage = useCallback((stores: Stores) => loadFitTestPage(stores, rowCount), [rowCount]);
-  const query = useQuery(['fitTests'], loadPage);
+  const { query, loadMore } = usePagedQuery(['fitTests'], loadFitTestPage);
 
   function renderFrame(content: ReactElement): ReactElement {
     return <ScrollView contentContainerStyle={contentStyle}>{content}</ScrollView>;
@@ -54,7 +49,7 @@ export function FitTestList(): ReactElement {
 
   return (
     <QueryView query={query} renderFrame={renderFrame}>
-      {({ fitTests, hasMore, endpoints }) =>
+      {({ fitTests, endpoints }) =>
         fitTests.length === 0 ? (
           renderFrame(emptyState)
         ) : (
@@ -71,7 +66,7 @@ export function FitTestList(): ReactElement {
                 <FitTestRow fitTest={item} />
               </CardSegment>
             )}
-            onEndReached={hasMore ? () => setRowCount(fitTests.length * 2) : undefined}
+            onEndReached={loadMore}
             windowSize={5}
             contentContainerStyle={contentStyle}
           />

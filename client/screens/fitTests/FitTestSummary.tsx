@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
+import { RowGroup } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Layout';
-import { TableRow } from '@/components/TableRow';
+import { ListRow } from '@/components/ListRow';
+import { spacing } from '@/constants/theme';
 import { useLocalization, useUnits } from '@/hooks/useStores';
 import { formatTestName, formatTestUnit, isImprovement } from '@/lib/fitTests/definitions';
 import {
@@ -16,12 +19,33 @@ import {
 } from '@/lib/fitTests/results';
 import { roundQuantity } from '@/lib/numbers/numberFormat';
 
-const BLANK_CELL = '–';
+function hasImproved({ definition, change }: TestComparison): boolean {
+  return change !== null && isImprovement(definition.id, roundQuantity(change));
+}
 
-function formatCells({ definition: { unit }, first, latest, change }: TestComparison): string[] {
-  const firstCell = formatResult(first.result, unit);
-  if (!change) return [firstCell, BLANK_CELL, BLANK_CELL];
-  return [firstCell, formatResult(latest.result, unit), formatResultChange(change, unit)];
+function ComparisonRow({ comparison }: { comparison: TestComparison }): ReactElement {
+  const { t } = useLocalization();
+  const units = useUnits();
+  const { definition, first, latest, change } = comparison;
+  const name = formatTestName(definition, t);
+  const unitSymbol = formatTestUnit(definition.unit, units, t);
+  const firstText = formatResult(first.result, definition.unit);
+  if (!change) {
+    return (
+      <ListRow title={name} trailing={<Figure variant="number" value={firstText} unit={unitSymbol} />} />
+    );
+  }
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${firstText} → ${formatResult(latest.result, definition.unit)} ${unitSymbol}`}
+      trailing={
+        <AppText variant="number" color={hasImproved(comparison) ? 'success' : 'text'}>
+          {formatResultChange(change, definition.unit)}
+        </AppText>
+      }
+    />
+  );
 }
 
 /** Each test's first result against its latest. Renders nothing while every result is blank. */
@@ -34,27 +58,19 @@ export function FitTestSummary({ history }: { history: FitTestHistory }): ReactE
 
   const comparisons = compareTestResults(history, units);
   const hasChanges = comparisons.some(({ change }) => change !== null);
-  const improvementCount = comparisons.filter(
-    ({ definition, change }) => change && isImprovement(definition.id, roundQuantity(change)),
-  ).length;
-  const columnCount = hasChanges ? 3 : 1;
-  const headers = [t('fitTests.summary.first'), t('fitTests.summary.latest'), t('common.change')];
-
-  function formatLabel({ definition }: TestComparison): string {
-    const name = formatTestName(definition, t);
-    return definition.unit === 'reps' ? name : `${name} (${formatTestUnit(definition.unit, units, t)})`;
-  }
+  const improvementCount = comparisons.filter(hasImproved).length;
 
   return (
-    <Card>
-      <Row wraps justify="space-between">
-        <Column>
+    <RowGroup>
+      <Row wraps justify="space-between" style={styles.header}>
+        <Column style={styles.titles}>
           <AppText variant="label">
             {t(hasChanges ? 'fitTests.summary.title' : 'fitTests.summary.startTitle')}
           </AppText>
           <AppText variant="heading">
             {dates.formatRange({ from: firstFitTest.date, to: latestFitTest.date })}
           </AppText>
+          {!hasChanges && <AppText variant="caption">{t('fitTests.summary.needsSecond')}</AppText>}
         </Column>
         {improvementCount > 0 && (
           <Badge
@@ -64,17 +80,14 @@ export function FitTestSummary({ history }: { history: FitTestHistory }): ReactE
           />
         )}
       </Row>
-      <Column>
-        {hasChanges && <TableRow variant="header" label={t('fitTests.summary.test')} values={headers} />}
-        {comparisons.map((comparison) => (
-          <TableRow
-            key={comparison.definition.id}
-            label={formatLabel(comparison)}
-            values={formatCells(comparison).slice(0, columnCount)}
-          />
-        ))}
-      </Column>
-      {!hasChanges && <AppText variant="caption">{t('fitTests.summary.needsSecond')}</AppText>}
-    </Card>
+      {comparisons.map((comparison) => (
+        <ComparisonRow key={comparison.definition.id} comparison={comparison} />
+      ))}
+    </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.lg, paddingBottom: spacing.md },
+  titles: { flexShrink: 1 },
+});

@@ -88,12 +88,14 @@ export function TrendCard({ status }: { status: WeightStatus }): ReactElement {
         </Row>
       </Column>
       <WeightChart range={range} />
-      <SegmentedControl
-        label={t('weight.chart.range')}
-        options={ranges.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
-        value={range}
-        onChange={setChosenRange}
-      />
+      <Column style={styles.ranges}>
+        <SegmentedControl
+          label={t('weight.chart.range')}
+          options={ranges.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
+          value={range}
+          onChange={setChosenRange}
+        />
+      </Column>
       {!status.weeklyRate && (
         <AppText variant="caption" align="center">
           {t('weight.rateHint')}
@@ -105,5 +107,7 @@ export function TrendCard({ status }: { status: WeightStatus }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  // The five Spanish labels need this width to stay on one line at 320 points.
+  ranges: { marginHorizontal: -spacing.xs },
   figureRow: { columnGap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,30 +10,28 @@ import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen, useContentStyle } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useQuery } from '@/hooks/useQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useLocalization, useToday, useUnits } from '@/hooks/useStores';
 import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
-import { groupRowsByMonth } from '@/lib/weight/diaryRows';
+import { groupRowsByMonth, type DiaryRow } from '@/lib/weight/diaryRows';
 import type { WeightStatus } from '@/lib/weight/goal';
 import type { Stores } from '@/store/stores';
-import { loadWeightPage, loadWeightStatus, type WeightPage } from '@/store/weightDiary';
+import { loadWeightPage, loadWeightStatus } from '@/store/weightDiary';
 
 import { TrendCard } from './TrendCard';
 import { WeightRow } from './WeightRow';
 
-const FIRST_PAGE_ROW_COUNT = 40;
-
 interface DiaryListProps {
   status: WeightStatus;
-  page: WeightPage;
+  rows: DiaryRow[];
   onLoadMore: () => void;
 }
 
-function DiaryList({ status, page, onLoadMore }: DiaryListProps): ReactElement {
+function DiaryList({ status, rows, onLoadMore }: DiaryListProps): ReactElement {
   const { dates } = useLocalization();
   const units = useUnits();
   const contentStyle = useContentStyle();
-  const months = useMemo(() => groupRowsByMonth(page.rows), [page.rows]);
+  const months = useMemo(() => groupRowsByMonth(rows), [rows]);
   return (
     <SectionList
       sections={months}
@@ -47,7 +45,7 @@ function DiaryList({ status, page, onLoadMore }: DiaryListProps): ReactElement {
           <WeightRow row={item} />
         </CardSegment>
       )}
-      onEndReached={page.hasMore ? onLoadMore : undefined}
+      onEndReached={onLoadMore}
       stickySectionHeadersEnabled={false}
       windowSize={5}
       contentContainerStyle={contentStyle}
@@ -60,15 +58,14 @@ export function WeightDiaryScreen(): ReactElement {
   const navigation = useNavigation();
   const units = useUnits();
   const today = useToday();
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
   const loadDiary = useCallback(
-    async (stores: Stores) => ({
+    async (stores: Stores, rowCount: number) => ({
       status: await loadWeightStatus(stores, units, today),
-      page: await loadWeightPage(stores, rowCount, units),
+      ...(await loadWeightPage(stores, rowCount, units)),
     }),
-    [rowCount, units, today],
+    [units, today],
   );
-  const query = useQuery(['weights'], loadDiary);
+  const { query, loadMore } = usePagedQuery(['weights'], loadDiary);
 
   function openEntryForm(): void {
     navigation.navigate('WeightEntry');
@@ -95,14 +92,13 @@ export function WeightDiaryScreen(): ReactElement {
 
   return (
     <QueryView query={query} renderFrame={renderFrame}>
-      {({ status, page }) =>
+      {({ status, rows }) =>
         status ? (
           <Screen
             isScrollable={false}
             header={<TabHeader title={t('weight.diaryTitle')} action={addButton} />}
           >
-            {/* Doubling keeps the total rows read proportional to the rows scrolled. */}
-            <DiaryList status={status} page={page} onLoadMore={() => setRowCount(page.rows.length * 2)} />
+            <DiaryList status={status} rows={rows} onLoadMore={loadMore} />
           </Screen>
         ) : (
           renderFrame(emptyState)

@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { saveSettings } from '@/store/settings';
 import { addWeight } from '@/store/weights';
 
+import { confirmDialog, openTab, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 
@@ -17,24 +18,13 @@ function renderWithEntry(values, { settings = { units: 'imperial' }, ...options 
   });
 }
 
-async function pressControl(app, name, role = 'button') {
-  await app.user.press(await screen.findByRole(role, { name }));
-  await app.settle();
-}
-
-function openDiary(app, tabName = 'Weight Diary') {
-  return pressControl(app, tabName, 'tab');
-}
-
 async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function confirmDelete(app) {
-  await pressControl(app, 'Delete');
-  await app.user.press(within(screen.getByTestId('confirm-dialog')).getByRole('button', { name: 'Delete' }));
-  await screen.findByText(/deleted$/);
-  await app.settle();
+  await pressButton(app, 'Delete');
+  await confirmDialog(app, 'Delete');
 }
 
 async function switchUnits(app, units) {
@@ -43,19 +33,19 @@ async function switchUnits(app, units) {
 
 it('acceptance check 9: the list and the chart follow an add, an edit and a delete, and end empty', async () => {
   const app = await renderApp();
-  await openDiary(app);
-  await pressControl(app, 'Add weight');
+  await openTab(app, 'Weight Diary');
+  await pressButton(app, 'Add weight');
   await enterText('Weight', '180.4');
   await enterText('Note', 'Slept well\nLegs still sore');
-  await pressControl(app, 'Save');
+  await pressButton(app, 'Save');
   expect(await screen.findByRole('img', { name: 'Weight chart: 180.4 lb on Jan 10' })).toBeOnTheScreen();
 
-  await pressControl(app, 'Today, 9:00 AM, 180.4 lb, Slept well');
+  await pressButton(app, 'Today, 9:00 AM, 180.4 lb, Slept well');
   await enterText('Weight', '180.0');
-  await pressControl(app, 'Save');
+  await pressButton(app, 'Save');
   expect(await screen.findByRole('img', { name: 'Weight chart: 180.0 lb on Jan 10' })).toBeOnTheScreen();
 
-  await pressControl(app, 'Today, 9:00 AM, 180.0 lb, Slept well');
+  await pressButton(app, 'Today, 9:00 AM, 180.0 lb, Slept well');
   await confirmDelete(app);
   expect(await screen.findByRole('heading', { name: 'No weigh-ins yet' })).toBeOnTheScreen();
   expect(screen.queryByRole('img', { name: /Weight chart/ })).toBeNull();
@@ -64,10 +54,10 @@ it('acceptance check 9: the list and the chart follow an add, an edit and a dele
 describe('the weight tile', () => {
   it('logs a weight with two taps and the digits', async () => {
     const app = await renderApp();
-    await pressControl(app, /^Add weight/);
+    await pressButton(app, /^Add weight/);
     expect(screen.getByLabelText('Weight')).toHaveProp('autoFocus', true);
     await enterText('Weight', '180.4');
-    await pressControl(app, 'Save');
+    await pressButton(app, 'Save');
     expect(await screen.findByRole('button', { name: 'Add weight, 180.4 lb, Today' })).toBeOnTheScreen();
   });
 
@@ -80,12 +70,12 @@ describe('the weight tile', () => {
 describe('the entry form', () => {
   it('keeps exactly 180.0 lb when only the note is edited in metric', async () => {
     const app = await renderWithEntry({ weight: 180 }, { settings: { units: 'metric' } });
-    await openDiary(app);
-    await pressControl(app, 'Today, 7:00 AM, 81.6 kg');
+    await openTab(app, 'Weight Diary');
+    await pressButton(app, 'Today, 7:00 AM, 81.6 kg');
     await enterText('Note', 'Edited');
-    await pressControl(app, 'Save');
+    await pressButton(app, 'Save');
     await switchUnits(app, 'imperial');
-    await openDiary(app);
+    await openTab(app, 'Weight Diary');
     expect(screen.getByRole('button', { name: 'Today, 7:00 AM, 180.0 lb, Edited' })).toBeOnTheScreen();
   });
 
@@ -94,36 +84,35 @@ describe('the entry form', () => {
       { weight: 80.5, units: 'metric' },
       { settings: { units: 'metric' }, language: 'es', locale: { decimalSeparator: ',' } },
     );
-    await openDiary(app, 'Peso');
-    await pressControl(app, /^Hoy.*80\.5 kg/);
-    await pressControl(app, 'Guardar');
+    await openTab(app, 'Peso');
+    await pressButton(app, /^Hoy.*80\.5 kg/);
+    await pressButton(app, 'Guardar');
     expect(screen.getByText('Peso guardado')).toBeOnTheScreen();
   });
 
   it.each(['', '180,4', '0', '1000.01'])('disables Save for the weight "%s"', async (text) => {
     const app = await renderApp();
-    await pressControl(app, /^Add weight/);
+    await pressButton(app, /^Add weight/);
     await enterText('Weight', text);
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('files a weigh-in under the month of the picked date', async () => {
     const app = await renderWithEntry({ weight: 180 });
-    await openDiary(app);
-    await pressControl(app, /^Today/);
-    await pressControl(app, 'Date: Today');
-    await app.setPickerValue('2026-12-24');
-    if (screen.queryByRole('button', { name: 'Done' })) await pressControl(app, 'Done');
-    await pressControl(app, 'Save');
+    await openTab(app, 'Weight Diary');
+    await pressButton(app, /^Today/);
+    await pressButton(app, 'Date: Today');
+    await app.pickValue('2026-12-24');
+    await pressButton(app, 'Save');
     expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
   });
 
   it('shows a message and keeps the input when the write fails', async () => {
     const app = await renderApp();
-    await pressControl(app, /^Add weight/);
+    await pressButton(app, /^Add weight/);
     await enterText('Weight', '180.4');
     app.fakes.faults.setStorageFull(true);
-    await pressControl(app, 'Save');
+    await pressButton(app, 'Save');
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('180.4');
   });
@@ -132,20 +121,20 @@ describe('the entry form', () => {
 describe('the diary', () => {
   it('offers the import while it is empty', async () => {
     const app = await renderApp();
-    await openDiary(app);
+    await openTab(app, 'Weight Diary');
     expect(screen.getByRole('button', { name: 'Import from another app' })).toBeOnTheScreen();
   });
 
   it('shows an error, not the empty state, when the read fails', async () => {
     const app = await renderApp({ scenario: 'mid-program' });
     app.fakes.faults.failReads(/weight_entries/);
-    await openDiary(app);
+    await openTab(app, 'Weight Diary');
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('shows the nearest entry when the chart is touched', async () => {
     const app = await renderApp({ scenario: 'mid-program' });
-    await openDiary(app);
+    await openTab(app, 'Weight Diary');
     const chart = screen.getByRole('img', { name: /Weight chart/ });
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 324 } } });
     fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } });
@@ -154,8 +143,9 @@ describe('the diary', () => {
 
   it('says that a range without weigh-ins is empty', async () => {
     const app = await renderWithEntry({ weight: 180, recordedAt: '2026-06-12T07:00' });
-    await openDiary(app);
-    await pressControl(app, '1M', 'radio');
+    await openTab(app, 'Weight Diary');
+    await app.user.press(screen.getByRole('radio', { name: '1M' }));
+    await app.settle();
     expect(screen.getByText(/No weigh-ins in this period/)).toBeOnTheScreen();
   });
 });
@@ -165,26 +155,26 @@ describe('the goal', () => {
 
   async function enterFirstGoal() {
     const app = await renderWithEntry({ weight: 180 });
-    await openDiary(app);
-    await pressControl(app, 'Set a goal');
+    await openTab(app, 'Weight Diary');
+    await pressButton(app, 'Set a goal');
     await enterText('Goal weight', '190');
     return app;
   }
 
   async function openPassedGoal() {
     const app = await renderWithEntry({ weight: 174 }, { settings: { weightGoal } });
-    await openDiary(app);
-    await pressControl(app, 'Goal reached: 175.0 lb');
+    await openTab(app, 'Weight Diary');
+    await pressButton(app, 'Goal reached: 175.0 lb');
     return app;
   }
 
   it('appears in the diary once saved', async () => {
-    await pressControl(await enterFirstGoal(), 'Save');
+    await pressButton(await enterFirstGoal(), 'Save');
     expect(screen.getByRole('button', { name: 'Goal 190.0 lb' })).toBeOnTheScreen();
   });
 
   it('stays reached when it is passed and saved unchanged', async () => {
-    await pressControl(await openPassedGoal(), 'Save');
+    await pressButton(await openPassedGoal(), 'Save');
     expect(screen.getByRole('button', { name: 'Goal reached: 175.0 lb' })).toBeOnTheScreen();
   });
 
@@ -196,7 +186,7 @@ describe('the goal', () => {
   it('shows a message and keeps the input when the write fails', async () => {
     const app = await enterFirstGoal();
     app.fakes.faults.setStorageFull(true);
-    await pressControl(app, 'Save');
+    await pressButton(app, 'Save');
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Goal weight')).toHaveDisplayValue('190');
   });

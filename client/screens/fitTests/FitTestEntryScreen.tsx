@@ -3,11 +3,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
-import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -24,7 +23,6 @@ import { ResultsEditor } from './ResultsEditor';
 function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
   const { t } = useLocalization();
   const stores = useStores();
-  const { askConfirmation } = useFeedback();
   const displayUnits = useUnits();
   const { fitTest } = data;
   const units = fitTest?.units ?? displayUnits;
@@ -47,15 +45,8 @@ function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
     });
   }
 
-  async function confirmDelete(fitTestId: string): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('fitTests.form.deleteTitle'),
-      message: t('fitTests.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      submitForm(() => deleteFitTest(stores, fitTestId), { message: t('fitTests.form.deleted') });
+  function deleteEntry(fitTestId: string): void {
+    submitForm(() => deleteFitTest(stores, fitTestId), { message: t('fitTests.form.deleted') });
   }
 
   return (
@@ -63,10 +54,10 @@ function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
       title={t('fitTests.form.title')}
       headerAction={
         fitTest && (
-          <IconButton
-            icon="trash-2"
-            label={t('common.delete')}
-            onPress={() => void confirmDelete(fitTest.id)}
+          <DeleteButton
+            title={t('fitTests.form.deleteTitle')}
+            message={t('fitTests.form.deleteMessage')}
+            onConfirm={() => deleteEntry(fitTest.id)}
           />
         )
       }

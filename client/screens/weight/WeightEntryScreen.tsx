@@ -3,14 +3,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/Field';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { MAX_WEIGHT_NOTE_LENGTH } from '@/constants/limits';
@@ -45,7 +44,6 @@ interface WeightFormProps {
 function WeightForm({ title, entry, latestEntry }: WeightFormProps): ReactElement {
   const { t, dates } = useLocalization();
   const stores = useStores();
-  const { askConfirmation } = useFeedback();
   const displayUnits = useUnits();
   const units = entry?.units ?? displayUnits;
 
@@ -68,15 +66,8 @@ function WeightForm({ title, entry, latestEntry }: WeightFormProps): ReactElemen
     });
   }
 
-  async function confirmDelete(savedEntry: WeightEntry): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('weight.form.deleteTitle'),
-      message: t('weight.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      submitForm(() => deleteWeights(stores, [savedEntry.id]), { message: t('weight.form.deleted') });
+  function deleteEntry(entryId: string): void {
+    submitForm(() => deleteWeights(stores, [entryId]), { message: t('weight.form.deleted') });
   }
 
   const date = getDatePart(recordedAt);
@@ -86,7 +77,11 @@ function WeightForm({ title, entry, latestEntry }: WeightFormProps): ReactElemen
       title={title}
       headerAction={
         entry && (
-          <IconButton icon="trash-2" label={t('common.delete')} onPress={() => void confirmDelete(entry)} />
+          <DeleteButton
+            title={t('weight.form.deleteTitle')}
+            message={t('weight.form.deleteMessage')}
+            onConfirm={() => deleteEntry(entry.id)}
+          />
         )
       }
       footer={

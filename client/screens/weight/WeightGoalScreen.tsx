@@ -4,11 +4,10 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DeleteButton } from '@/components/DeleteButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -33,7 +32,6 @@ async function loadReferenceEntry(stores: Stores): Promise<WeightEntry> {
 function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
   const { t } = useLocalization();
   const stores = useStores();
-  const { askConfirmation } = useFeedback();
   const settings = useSettings();
   const [savedGoal] = useState(settings.weightGoal);
   const units = savedGoal?.units ?? settings.units;
@@ -49,15 +47,8 @@ function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
     submitForm(() => saveSettings(stores, { weightGoal }), { message: t('weight.goal.saved') });
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('weight.goal.deleteTitle'),
-      message: t('weight.goal.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      submitForm(() => saveSettings(stores, { weightGoal: null }), { message: t('weight.goal.deleted') });
+  function deleteGoal(): void {
+    submitForm(() => saveSettings(stores, { weightGoal: null }), { message: t('weight.goal.deleted') });
   }
 
   function describeDistance(): string {
@@ -73,7 +64,11 @@ function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
       title={t('weight.goal.title')}
       headerAction={
         savedGoal && (
-          <IconButton icon="trash-2" label={t('common.delete')} onPress={() => void confirmDelete()} />
+          <DeleteButton
+            title={t('weight.goal.deleteTitle')}
+            message={t('weight.goal.deleteMessage')}
+            onConfirm={deleteGoal}
+          />
         )
       }
       footer={

@@ -16,10 +16,12 @@ interface StatRowProps {
   stats: readonly Stat[];
   /** `compact` uses the monospaced face and fits five figures. */
   size?: 'regular' | 'compact';
+  /** Gives the figures equal widths, so that the dividers of several lines align. */
+  columnCount?: number;
 }
 
 /** Figures over their labels, with dividers between them. They wrap when they do not fit. */
-export function StatRow({ stats, size = 'regular' }: StatRowProps): ReactElement {
+export function StatRow({ stats, size = 'regular', columnCount }: StatRowProps): ReactElement {
   const isCompact = size === 'compact';
   return (
     <View style={styles.clip}>
@@ -31,7 +33,11 @@ export function StatRow({ stats, size = 'regular' }: StatRowProps): ReactElement
               key={label}
               accessible
               onPress={onPress}
-              style={[styles.stat, !isCompact && styles.regular]}
+              style={[
+                styles.stat,
+                !isCompact && styles.regular,
+                columnCount !== undefined && { minWidth: `${Math.floor(100 / columnCount)}%` },
+              ]}
             >
               <AppText
                 variant={isCompact ? 'number' : 'heading'}

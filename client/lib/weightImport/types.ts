@@ -27,7 +27,7 @@ export interface Refused {
   refusal: Refusal;
 }
 
-export type SkipReason =
+type SkipReason =
   | 'missingDate'
   | 'invalidDate'
   | 'invalidTime'

@@ -1,20 +1,8 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const EXPORT_PORT = 8083;
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { getLaunchOptions } from './dev/findChromium';
 
-function findChromium(): string {
-  const candidatePaths = String(process.env.PATH)
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+const EXPORT_PORT = 8083;
 
 const previewUrl = process.env.PREVIEW_URL;
 
@@ -31,7 +19,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'checks', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },

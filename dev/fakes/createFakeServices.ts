@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type SqlJsStatic } from 'sql.js';
 
 import type { LocalDateTime } from '@/lib/dates/localDates';
 import type { DeviceLocale, Language } from '@/lib/settings/types';
@@ -69,7 +69,7 @@ function createFakeIds(idPrefix: string): Services['ids'] {
   return { createId: () => `${idPrefix}-0000-4000-8000-${String(++idCount).padStart(12, '0')}` };
 }
 
-export async function createFakeServices(options: FakeOptions = {}): Promise<FakeDevice> {
+export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): FakeDevice {
   deviceCount += 1;
   const {
     now = DEFAULT_NOW,
@@ -78,11 +78,10 @@ export async function createFakeServices(options: FakeOptions = {}): Promise<Fak
     idPrefix = String(deviceCount).padStart(8, '0'),
     dateTimePicker = { presentation: 'dialog', Component: () => null },
     imageCodec = stubImageCodec,
-    sqlWasmUrl,
   } = options;
 
   const faults = createFaults();
-  const sql = createFakeSql(await initSqlJs(sqlWasmUrl ? { locateFile: () => sqlWasmUrl } : {}), faults);
+  const sql = createFakeSql(sqlJs, faults);
   const keyValueStorage = createFakeKeyValueStorage(faults);
   const clock = createFakeClock(now);
   const locale = createFakeLocale({ ...getUsLocale(language), ...options.locale });
@@ -149,4 +148,9 @@ export async function createFakeServices(options: FakeOptions = {}): Promise<Fak
       },
     },
   };
+}
+
+export async function createFakeServices(options: FakeOptions = {}): Promise<FakeDevice> {
+  const { sqlWasmUrl } = options;
+  return createFakeDevice(await initSqlJs(sqlWasmUrl ? { locateFile: () => sqlWasmUrl } : {}), options);
 }

@@ -45,8 +45,7 @@ it('acceptance check 11: a reminder set one minute ahead arrives and names the n
   await pressControl(app, 'Set reminder');
   await pressControl(app, 'Daily reminder', 'switch');
   await pressControl(app, 'Time: 6:00 PM');
-  await app.setPickerValue('09:01');
-  if (Platform.OS === 'ios') await pressControl(app, 'Done');
+  await app.pickValue('09:01');
   expect(app.fakes.notifications.getDelivered()).toEqual([]);
 
   await app.advanceClock(60_000);

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { archiveProgram } from '@/store/programs';
 import { enableReminder } from '@/store/reminder';
 
+import { openTab, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 
@@ -11,21 +12,21 @@ const DAY_1_TEXT = 'Next workout: Day 1 – Total Synergistics';
 const DENIED_TITLE = 'Notifications are turned off';
 const FAILURE_TITLE = 'Your reminder was not updated';
 
-async function pressControl(app, name, role = 'button') {
-  await app.user.press(await screen.findByRole(role, { name }));
+async function toggleSwitch(app, name) {
+  await app.user.press(await screen.findByRole('switch', { name }));
   await app.settle();
 }
 
 async function openReminder(options) {
   const app = await renderApp(options);
-  await pressControl(app, 'Settings');
-  await pressControl(app, /^Reminder/);
+  await pressButton(app, 'Settings');
+  await pressButton(app, /^Reminder/);
   return app;
 }
 
 async function turnReminderOn(options) {
   const app = await openReminder(options);
-  await pressControl(app, 'Daily reminder', 'switch');
+  await toggleSwitch(app, 'Daily reminder');
   return app;
 }
 
@@ -42,9 +43,9 @@ it('acceptance check 11: a reminder set one minute ahead arrives and names the n
     now: '2027-01-10T09:00',
     beforeLaunch: ({ fakes }) => fakes.notifications.setPermission('granted'),
   });
-  await pressControl(app, 'Set reminder');
-  await pressControl(app, 'Daily reminder', 'switch');
-  await pressControl(app, 'Time: 6:00 PM');
+  await pressButton(app, 'Set reminder');
+  await toggleSwitch(app, 'Daily reminder');
+  await pressButton(app, 'Time: 6:00 PM');
   await app.pickValue('09:01');
   expect(app.fakes.notifications.getDelivered()).toEqual([]);
 
@@ -70,20 +71,20 @@ describe('Reminder screen', () => {
 
   it('cancels the reminder when the switch is turned off', async () => {
     const app = await turnReminderOn();
-    await pressControl(app, 'Daily reminder', 'switch');
+    await toggleSwitch(app, 'Daily reminder');
     expect(app.fakes.notifications.getScheduledReminder()).toBeNull();
   });
 
   it('turns vibration off with the platform’s own label', async () => {
     const app = await turnReminderOn();
-    await pressControl(app, Platform.OS === 'ios' ? 'Sound and vibration' : 'Vibrate', 'switch');
+    await toggleSwitch(app, Platform.OS === 'ios' ? 'Sound and vibration' : 'Vibrate');
     expect(app.fakes.notifications.getScheduledReminder().vibrate).toBe(false);
   });
 
   it('links to the system settings when the permission is denied', async () => {
     const app = await turnReminderOn(refusePromptWith('denied'));
     expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
-    await pressControl(app, 'Open settings');
+    await pressButton(app, 'Open settings');
     expect(app.fakes.system.calls).toEqual(['openSettings']);
   });
 
@@ -97,7 +98,7 @@ describe('Reminder screen', () => {
   it('offers the prompt again while the system allows it', async () => {
     const app = await turnReminderOn(refusePromptWith('askable'));
     app.fakes.notifications.setPromptResult('granted');
-    await pressControl(app, 'Allow notifications');
+    await pressButton(app, 'Allow notifications');
     expect(getScheduledText(app)).toBe(DAY_1_TEXT);
   });
 
@@ -105,21 +106,21 @@ describe('Reminder screen', () => {
     const app = await turnReminderOn({ beforeLaunch: ({ fakes }) => fakes.notifications.setFailing(true) });
     expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
     app.fakes.notifications.setFailing(false);
-    await pressControl(app, 'Retry');
+    await pressButton(app, 'Retry');
     expect([screen.queryByText(FAILURE_TITLE), getScheduledText(app)]).toEqual([null, DAY_1_TEXT]);
   });
 
   it('shows a message and leaves the switch off when storage is full', async () => {
     const app = await openReminder();
     app.fakes.faults.setStorageFull(true);
-    await pressControl(app, 'Daily reminder', 'switch');
+    await toggleSwitch(app, 'Daily reminder');
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
   });
 
   it('opens the exact alarm setting on a phone that has one', async () => {
     const app = await turnReminderOn({ hasExactAlarmSetting: true });
-    await pressControl(app, /^Alarms & reminders/);
+    await pressButton(app, /^Alarms & reminders/);
     expect(app.fakes.notifications.calls).toContain('openExactAlarmSetting');
   });
 
@@ -144,7 +145,7 @@ describe('tapping the notification', () => {
 
   it('opens the current next workout, not the one that the notification named', async () => {
     const app = await receiveReminder();
-    await pressControl(app, 'Mark done');
+    await pressButton(app, 'Mark done');
     await app.tapNotification();
     expect(getOpenFormCount()).toBe(1);
     expect(screen.getByText('Agility X')).toBeOnTheScreen();
@@ -158,7 +159,7 @@ describe('tapping the notification', () => {
 
   it('stays on the open form when it is for the next workout', async () => {
     const app = await receiveReminder();
-    await pressControl(app, 'Log next workout');
+    await pressButton(app, 'Log next workout');
     await app.user.paste(screen.getByPlaceholderText('How did it go?'), 'Tough');
     await app.tapNotification();
     expect(getOpenFormCount()).toBe(1);
@@ -167,12 +168,12 @@ describe('tapping the notification', () => {
 
   it('keeps the input of another day’s form underneath', async () => {
     const app = await receiveReminder();
-    await pressControl(app, 'Schedule', 'tab');
-    await pressControl(app, /^Day 2,/);
+    await openTab(app, 'Schedule');
+    await pressButton(app, /^Day 2,/);
     await app.user.paste(screen.getByPlaceholderText('How did it go?'), 'Tough');
     await app.tapNotification();
     expect(getOpenFormCount()).toBe(2);
-    await pressControl(app, 'Close');
+    await pressButton(app, 'Close');
     expect(screen.getByDisplayValue('Tough')).toBeOnTheScreen();
   });
 

@@ -1,21 +1,12 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { editBackup, VERSION_1_BACKUP } from '../backup/archives';
 import { dumpTables, readPhotos, seedNotebook } from '../backup/notebooks';
 import { createSampleNotebook, FRONT_PHOTO, SIDE_PHOTO } from '../backup/sampleNotebook';
+import { confirmDialog, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { dumpStorage } from '../support/storageDump';
 import { launchStores } from '../support/testStores';
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await app.settle();
-}
-
-async function answerDialog(app, name) {
-  await app.user.press(within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }));
-  await app.advanceClock(1000);
-}
 
 async function openBackup(options = {}) {
   const app = await renderApp(options);
@@ -35,7 +26,7 @@ async function openRestore(content, options = {}) {
 
 async function replaceNotebook(app) {
   await pressButton(app, 'Restore this backup');
-  await answerDialog(app, 'Replace');
+  await confirmDialog(app, 'Replace');
 }
 
 test('backing up, wiping and restoring from Program Setup gives equal records and identical photos', async () => {
@@ -56,7 +47,7 @@ test('backing up, wiping and restoring from Program Setup gives equal records an
   wiped.fakes.documentPicker.queueDocument({ name, content: directory.get(name) });
   await pressButton(wiped, 'Choose a file');
   await pressButton(wiped, 'Restore this backup');
-  await answerDialog(wiped, 'Restore');
+  await confirmDialog(wiped, 'Restore');
 
   expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
   expect(dumpTables(wiped.fakes)).toEqual(dumpTables(original.fakes));
@@ -142,7 +133,7 @@ describe('restore', () => {
     const before = dumpStorage(app.fakes);
 
     await pressButton(app, 'Restore this backup');
-    await answerDialog(app, 'Cancel');
+    await confirmDialog(app, 'Cancel');
     await pressButton(app, 'Close');
 
     expect(dumpStorage(app.fakes)).toEqual(before);
@@ -189,7 +180,7 @@ describe('a safety backup', () => {
     const { app, originalTables } = await openSafetyBackup();
 
     await pressButton(app, 'Restaurar esta copia');
-    await answerDialog(app, 'Reemplazar');
+    await confirmDialog(app, 'Reemplazar');
 
     expect(await screen.findByText('Notebook restored')).toBeOnTheScreen();
     expect(dumpTables(app.fakes)).toEqual(originalTables);
@@ -200,7 +191,7 @@ describe('a safety backup', () => {
     const { app } = await openSafetyBackup();
 
     await pressButton(app, 'Eliminar');
-    await answerDialog(app, 'Eliminar');
+    await confirmDialog(app, 'Eliminar');
 
     expect(await screen.findByText('Tus datos')).toBeOnTheScreen();
     expect(screen.queryByText('Copias automáticas')).toBeNull();
@@ -233,7 +224,7 @@ describe('a database that fails to open', () => {
 
     await pressButton(app, 'Restore from a backup');
     await pressButton(app, 'Restore this backup');
-    await answerDialog(app, 'Restore');
+    await confirmDialog(app, 'Restore');
 
     expect(await screen.findByRole('tab', { name: 'Perfil' })).toBeOnTheScreen();
     expect(app.fakes.sql.quarantinedFiles).toHaveLength(1);
@@ -244,7 +235,7 @@ describe('a database that fails to open', () => {
     await pressButton(app, 'Start a new notebook');
     expect(app.fakes.sql.quarantinedFiles).toHaveLength(0);
 
-    await answerDialog(app, 'Start empty');
+    await confirmDialog(app, 'Start empty');
 
     expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
     expect(app.fakes.sql.quarantinedFiles).toHaveLength(1);

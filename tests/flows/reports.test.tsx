@@ -1,8 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { saveLanguage, saveSettings } from '@/store/settings';
 import type { Stores } from '@/store/stores';
 
+import { confirmDialog, pickDateTime } from '../support/controls';
 import { addDay, ALL_TAPE_VALUES } from '../support/measurementDays';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { addWeighIn } from '../support/reports';
@@ -87,10 +88,7 @@ describe('selection', () => {
     const app = await openReports(addTwoDays);
     await pressControl(app, 'button', 'Dates: All dates');
     await pressControl(app, 'radio', /Custom dates/);
-    await pressControl(app, 'button', /^From: /);
-    await app.setPickerValue('2027-01-09');
-    // Only iOS shows the picker in a sheet.
-    if (screen.queryByRole('button', { name: 'Done' })) await pressControl(app, 'button', 'Done');
+    await pickDateTime(app, /^From: /, '2027-01-09');
     expect(await screen.findByText('Nothing in this selection')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
   });
@@ -131,7 +129,7 @@ describe('selection', () => {
 it('mounts a bounded number of rows for ten years of weigh-ins', async () => {
   const app = await openReports(undefined, { scenario: 'ten-years' });
   await pressControl(app, 'radio', 'Weight');
-  const rows = await screen.findAllByText(/^\d+:\d\d [AP]M$/);
+  const rows = await screen.findAllByText(/^\d+:\d\d\s[AP]M$/);
   expect(rows.length).toBeLessThan(50);
 });
 
@@ -196,21 +194,16 @@ describe('Exports', () => {
     return app;
   }
 
-  async function answerDialog(app: TestApp, name: string) {
-    await app.user.press(within(screen.getByTestId('confirm-dialog')).getByRole('button', { name }));
-    await app.advanceClock(200);
-  }
-
   it('deletes an export and its files after confirmation', async () => {
     const app = await askToDeleteExport();
-    await answerDialog(app, 'Delete');
+    await confirmDialog(app, 'Delete');
     expect(await screen.findByText('No exports yet')).toBeOnTheScreen();
     expect(app.fakes.files.getFileNames('exports')).toEqual([]);
   });
 
   it('keeps an export when the user cancels', async () => {
     const app = await askToDeleteExport();
-    await answerDialog(app, 'Cancel');
+    await confirmDialog(app, 'Cancel');
     expect(app.fakes.files.getFileNames('exports')).toEqual(FILE_NAMES);
   });
 });

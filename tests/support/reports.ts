@@ -5,13 +5,14 @@ import type { Report, ReportSection } from '@/lib/reports/model';
 import type { ReportSelection } from '@/lib/reports/selection';
 import type { SetResult } from '@/lib/worksheet/types';
 import { saveFitTest } from '@/store/fitTests';
-import { getCurrentProgramId, startProgram, type ProgramChoice } from '@/store/programs';
+import { getCurrentProgramId, type ProgramChoice } from '@/store/programs';
 import type { RenderOptions } from '@/store/reportRendering';
 import { loadReport } from '@/store/reports';
 import type { Stores } from '@/store/stores';
 import { addWeight, type WeightValues } from '@/store/weights';
 import { saveWorkouts } from '@/store/workoutEntries';
 
+import { startTestProgram } from './programs';
 import type { TestOptions } from './testDevice';
 import { createTestStores, type TestStores } from './testStores';
 
@@ -24,7 +25,7 @@ export async function addProgram(
   choice: Partial<ProgramChoice> = {},
 ) {
   fakes.clock.advance(60_000);
-  await startProgram(stores, { scheduleId: 'classic', bonus: false, firstDayIndex: 1, startDate, ...choice });
+  await startTestProgram(stores, { startDate, ...choice });
   return getCurrentProgramId(stores)!;
 }
 

@@ -100,7 +100,7 @@ export interface DayGridSection extends TitledSection {
   caption: string;
 }
 
-export interface CalendarDay {
+interface CalendarDay {
   dayIndex: number;
   workoutNames: string[];
   checkbox: Checkbox;

@@ -1,9 +1,10 @@
 import { getDatePart, getTimePart } from '@/lib/dates/localDates';
-import { formatChange, formatQuantity, roundQuantity } from '@/lib/numbers/numberFormat';
+import { formatQuantity, roundQuantity } from '@/lib/numbers/numberFormat';
 import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
 import { computeWeightStatistics, type WeightStatistics } from '@/lib/weight/statistics';
 import { computeWeeklyRate, getDailyWeights, getEntryWeight } from '@/lib/weight/trend';
 import type { WeightEntry } from '@/lib/weight/types';
+import { formatWeight, formatWeightChange } from '@/lib/weight/weightFormat';
 
 import { formatChangeSummary, formatLabelWithUnit, formatSubtitle, type ReportContext } from './context';
 import {
@@ -14,12 +15,7 @@ import {
   type TableSection,
 } from './model';
 import { createChangeStatistics } from './sections/measurementChanges';
-import {
-  createWeightChart,
-  formatWeightWithUnit,
-  getWeightChange,
-  type WeightRecords,
-} from './sections/weightChanges';
+import { createWeightChart, getWeightChange, type WeightRecords } from './sections/weightChanges';
 
 const WEIGHT_FIGURES = ['start', 'latest', 'lowest', 'highest'] as const;
 
@@ -32,14 +28,14 @@ function createStatistics(
   const latestDate = statistics.latest.date;
   const rate = computeWeeklyRate(getDailyWeights([...earlierEntries, ...entries], units), latestDate);
   const rateStatistics = rate
-    ? [{ label: t('reports.statistics.weeklyRate'), value: `${formatChange(rate)} ${WEIGHT_SYMBOLS[units]}` }]
+    ? [{ label: t('reports.statistics.weeklyRate'), value: formatWeightChange(rate, units) }]
     : [];
   return {
     type: 'statistics',
     statistics: [
       ...WEIGHT_FIGURES.map((figure) => ({
         label: t(`reports.statistics.${figure}`),
-        value: formatWeightWithUnit(statistics[figure].weight, units),
+        value: formatWeight(statistics[figure].weight, units),
       })),
       ...createChangeStatistics(t('reports.columns.change'), getWeightChange(context, statistics)),
       ...rateStatistics,
@@ -98,7 +94,7 @@ export function createWeightReport(context: ReportContext, records: WeightRecord
     summary: change
       ? formatChangeSummary(context, change)
       : t('reports.summaries.singleWeight', {
-          weight: formatWeightWithUnit(latest.weight, units),
+          weight: formatWeight(latest.weight, units),
           date: dates.formatFullDate(latest.date),
         }),
     sections: [

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 
 import { TabHeader } from '@/components/Headers';
@@ -7,6 +7,7 @@ import { LoadingState, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useUnits } from '@/hooks/useStores';
+import type { MainTabParamList } from '@/navigation/routes';
 import { loadReport } from '@/store/reports';
 import type { Stores, Topic } from '@/store/stores';
 
@@ -23,7 +24,8 @@ export function ReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const localization = useLocalization();
   const units = useUnits();
-  const { filter, selection, changeFilter } = useReportFilter();
+  const journeyProgramId = useRoute<RouteProp<MainTabParamList, 'Reports'>>().params?.journeyProgramId;
+  const { filter, selection, changeFilter } = useReportFilter(journeyProgramId);
   const load = useCallback(
     (stores: Stores) => loadReport(stores, selection, localization, units),
     [selection, localization, units],
@@ -53,6 +55,8 @@ export function ReportsScreen(): ReactElement {
       footer={report && <ReportActions getReport={() => report} isDisabled={isWaiting} />}
     >
       <ReportPreview
+        // A report that is opened from another screen starts at the top.
+        key={journeyProgramId}
         report={isWaiting ? null : report}
         header={
           <ReportFilters

@@ -1,5 +1,5 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useToday } from '@/hooks/useStores';
@@ -14,6 +14,12 @@ export interface ReportFilter extends Omit<ReportSelection, 'range'> {
 
 export type ChangeFilter = (changes: Partial<ReportFilter>) => void;
 
+interface ReportFilterState {
+  filter: ReportFilter;
+  selection: ReportSelection;
+  changeFilter: ChangeFilter;
+}
+
 const DEFAULT_FILTER: ReportFilter = {
   kind: 'fitness',
   programId: null,
@@ -22,13 +28,8 @@ const DEFAULT_FILTER: ReportFilter = {
 };
 
 /** The user's choices. The route's `journeyProgramId` overrides them until the next change. */
-export function useReportFilter(): {
-  filter: ReportFilter;
-  selection: ReportSelection;
-  changeFilter: ChangeFilter;
-} {
+export function useReportFilter(journeyProgramId: string | undefined): ReportFilterState {
   const navigation = useNavigation<BottomTabNavigationProp<MainTabParamList, 'Reports'>>();
-  const journeyProgramId = useRoute<RouteProp<MainTabParamList, 'Reports'>>().params?.journeyProgramId;
   const today = useToday();
   const [chosenFilter, setChosenFilter] = useState(DEFAULT_FILTER);
 

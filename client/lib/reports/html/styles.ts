@@ -54,12 +54,15 @@ td.number { font-weight: 500; white-space: pre; }
 td.note { white-space: pre-wrap; overflow-wrap: anywhere; color: ${colors.textSecondary}; }
 .writeIn { width: 13%; padding-left: 0; text-align: center; }
 td.writeIn { height: 36px; border: 1px solid ${colors.skippedCell}; }
-.write-in td { vertical-align: middle; padding-right: 10px; }
+.write-in th, .write-in td { padding-right: 10px; }
+.write-in td { vertical-align: middle; }
+.write-in tr:last-child td { border-bottom: 1px solid ${colors.skippedCell}; }
 .group { break-after: avoid; }
 .group th { padding: 14px 0 5px; color: ${colors.accentText}; letter-spacing: 0.6px; text-transform: uppercase; }
 .checkbox { float: left; margin: 2px 8px 0 0; }
 
 .calendar { table-layout: fixed; }
+.calendar, .write-in { width: calc(100% - 1px); }
 .calendar td { height: 51px; padding: 3px 5px; border: 1px solid ${colors.skippedCell}; font-size: 10px; line-height: 1.2; }
 .calendar b { display: block; font: 600 13px/1.3 Oswald, sans-serif; }
 .calendar span { display: block; clear: left; margin-top: 2px; }
@@ -71,9 +74,10 @@ td.writeIn { height: 36px; border: 1px solid ${colors.skippedCell}; }
 .bars td { padding-top: 3px; padding-bottom: 3px; border: 0; vertical-align: middle; white-space: nowrap; }
 .bars td.bar { width: 100%; }
 
-.photos { margin: 0 -6px; font-size: 0; orphans: 1; widows: 1; }
-.photos figure { display: inline-block; width: 25%; padding: 2px 6px; vertical-align: top; break-inside: avoid; }
-.photos img, .photos p { display: block; width: 100%; height: 224px; border-radius: 12px; object-fit: cover; }
+.photos { font-size: 0; orphans: 1; widows: 1; }
+.photos figure { display: inline-block; width: 23.8%; margin: 2px 1.5% 2px 0; vertical-align: top; break-inside: avoid; }
+.photos figure:nth-child(4n) { margin-right: 0; }
+.photos img, .photos p { display: block; width: 100%; height: 214px; border-radius: 12px; object-fit: cover; }
 .journey .photos img, .journey .photos p { height: 178px; }
 .photos p { padding: 72px 8px 0; border: 1px dashed ${colors.outline}; text-align: center; }
 .photos figcaption { margin: 3px 0; }
@@ -93,7 +97,8 @@ const SCREEN_STYLES = `
   .statistics div:nth-child(odd) { border-left: 0; }
   .chart { display: none; }
   .chart.phone { display: block; }
-  .photos figure { width: 50%; }
+  .photos figure { width: 49%; }
+  .photos figure:nth-child(2n) { margin-right: 0; }
   .calendar td { height: auto; }
   .calendar span, .writeIn { display: none; }
   .calendar .checkbox { float: none; }

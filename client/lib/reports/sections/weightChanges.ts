@@ -1,9 +1,9 @@
 import { getDatePart } from '@/lib/dates/localDates';
-import { formatQuantity } from '@/lib/numbers/numberFormat';
-import { WEIGHT_SYMBOLS, type Quantity, type Units } from '@/lib/numbers/quantities';
+import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
 import type { WeightStatistics } from '@/lib/weight/statistics';
 import { getEntryWeight } from '@/lib/weight/trend';
 import type { WeightEntry } from '@/lib/weight/types';
+import { formatWeight } from '@/lib/weight/weightFormat';
 import { createWeightSeries } from '@/lib/weight/weightSeries';
 
 import { formatLabelWithUnit, type LabeledChange, type ReportContext } from '../context';
@@ -14,10 +14,6 @@ export interface WeightRecords {
   entries: WeightEntry[];
   /** The weigh-ins before the first date of `entries` that the trend depends on, oldest first. */
   earlierEntries: WeightEntry[];
-}
-
-export function formatWeightWithUnit(weight: Quantity, units: Units): string {
-  return `${formatQuantity(weight)} ${WEIGHT_SYMBOLS[units]}`;
 }
 
 export function getWeightChange(
@@ -43,14 +39,14 @@ export function createWeightChart(
     title: formatLabelWithUnit(t('measurements.fields.weight'), WEIGHT_SYMBOLS[units]),
     series: createWeightSeries([...earlierEntries, ...entries], units, start.date),
     description: t('reports.weight.chartDescription', {
-      startWeight: formatWeightWithUnit(start.weight, units),
+      startWeight: formatWeight(start.weight, units),
       startDate: dates.formatFullDate(start.date),
-      latestWeight: formatWeightWithUnit(latest.weight, units),
+      latestWeight: formatWeight(latest.weight, units),
       latestDate: dates.formatFullDate(latest.date),
     }),
     formatDate: dates.formatDate,
     describePoint: ({ entry }) => ({
-      title: formatWeightWithUnit(getEntryWeight(entry, units), units),
+      title: formatWeight(getEntryWeight(entry, units), units),
       caption: dates.formatDate(getDatePart(entry.recordedAt)),
     }),
   };

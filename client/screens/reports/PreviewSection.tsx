@@ -8,7 +8,6 @@ import { StatRow } from '@/components/StatRow';
 import { TimeChart } from '@/components/TimeChart';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Bar, ReportPhoto, ReportSection, Statistic } from '@/lib/reports/model';
-import { splitIntoChunks } from '@/lib/reports/sections/chunks';
 
 import { Photo, PHOTO_ASPECT_RATIO } from '../measurements/Photo';
 import { PreviewTableHeader } from './PreviewTable';
@@ -42,15 +41,16 @@ function PhotoGrid({ photos }: { photos: ReportPhoto[] }): ReactElement {
   );
 }
 
-/** Rows of three, except that four figures form a square. */
-function splitStatistics(statistics: Statistic[]): Statistic[][] {
-  return splitIntoChunks(statistics, statistics.length === 4 ? 2 : 3);
+/** Rows of three, except that two or four figures stand in pairs. */
+function renderStatistics(statistics: Statistic[]): ReactElement | null {
+  if (statistics.length === 0) return null;
+  return <StatRow stats={statistics} columnCount={[2, 4].includes(statistics.length) ? 2 : 3} />;
 }
 
-function renderBody(section: ReportSection): ReactElement | ReactElement[] {
+function renderBody(section: ReportSection): ReactElement | ReactElement[] | null {
   switch (section.type) {
     case 'statistics':
-      return splitStatistics(section.statistics).map((stats, index) => <StatRow key={index} stats={stats} />);
+      return renderStatistics(section.statistics);
     case 'table':
       return <PreviewTableHeader columns={section.columns} />;
     case 'chart':

@@ -142,10 +142,16 @@ describe('Profile', () => {
     expect(screen.queryByText('Day 28 check-in')).toBeNull();
   });
 
-  test('opens the check-in’s measurement day when it lacks photos', async () => {
+  test('opens today’s measurement day when the check-in lacks photos', async () => {
     const app = await renderWithDays({ '2027-01-10': { waist: 35 } });
     await pressButton(app, /Take your photos and fit test$/);
     expect(screen.getByLabelText('Waist')).toHaveDisplayValue('35');
+  });
+
+  test('opens a new day when the check-in’s measurements are from an earlier date', async () => {
+    const app = await renderWithDays({ '2027-01-09': { waist: 35 } });
+    await pressButton(app, /Take your photos and fit test$/);
+    expect(screen.getByRole('button', { name: 'Date: Today' })).toBeOnTheScreen();
   });
 
   test('keeps a dismissed prompt hidden after a relaunch', async () => {

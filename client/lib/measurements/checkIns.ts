@@ -22,6 +22,8 @@ export interface CheckIn extends ScheduledCheckIn {
   missingItems: CheckInItem[];
   /** The latest of the program's own measurement days that counts toward the check-in. */
   measurementDayId: string | null;
+  /** The date of `measurementDayId`. */
+  measurementDate: LocalDate | null;
 }
 
 interface ProgramRecords {
@@ -72,6 +74,7 @@ export function getCheckIns(log: ProgramLog, records: ProgramRecords): CheckIn[]
       return (!dueDate || date >= dueDate) && (!nextDueDate || date < nextDueDate);
     }
     const measurementDays = records.measurementDays.filter(isInPeriod);
+    const ownDay = measurementDays.findLast(({ programId }) => programId === log.program.id);
     return {
       ...checkIn,
       id: `checkIn-${checkIn.dayIndex}`,
@@ -80,7 +83,8 @@ export function getCheckIns(log: ProgramLog, records: ProgramRecords): CheckIn[]
         measurementDays,
         fitTests: records.fitTests.filter(isInPeriod),
       }),
-      measurementDayId: measurementDays.findLast(({ programId }) => programId === log.program.id)?.id ?? null,
+      measurementDayId: ownDay?.id ?? null,
+      measurementDate: ownDay?.date ?? null,
     };
   });
 }

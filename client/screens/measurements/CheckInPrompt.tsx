@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PromptCard } from '@/components/PromptCard';
 import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
-import { useLocalization, useStores } from '@/hooks/useStores';
+import { useLocalization, useStores, useToday } from '@/hooks/useStores';
 import type { CheckIn, CheckInItem } from '@/lib/measurements/checkIns';
 import type { Translate } from '@/lib/settings/types';
 import { CHECK_IN_TOPICS, loadPendingCheckIn } from '@/store/checkIns';
@@ -23,16 +23,20 @@ function CheckInCard({
   dayIndex,
   missingItems,
   measurementDayId,
+  measurementDate,
 }: CheckIn): ReactElement {
   const { t } = useLocalization();
   const stores = useStores();
   const navigation = useNavigation();
   const { runAction } = useAction();
+  const today = useToday();
+  // Adding to an earlier day would misdate what is recorded now.
+  const entryParams = measurementDayId && measurementDate === today ? { measurementDayId } : undefined;
   const needsOnlyFitTest = missingItems.every((item) => item === 'fitTest');
 
   function openForm(): void {
     if (needsOnlyFitTest) navigation.navigate('FitTestEntry');
-    else navigation.navigate('MeasurementEntry', { measurementDayId: measurementDayId ?? undefined });
+    else navigation.navigate('MeasurementEntry', entryParams);
   }
 
   return (

@@ -77,7 +77,7 @@ describe('saveFitTest', () => {
 });
 
 describe('a failed write', () => {
-  async function prepare({ stores }) {
+  async function storeFitTest({ stores }) {
     await saveResults(stores, '2026-12-05', [[PUSH_UPS, 18]]);
     return (await loadHistory(stores)).fitTests[0];
   }
@@ -86,7 +86,7 @@ describe('a failed write', () => {
     ['an edit', ({ stores }, existing) => saveResults(stores, '2026-12-06', [[PLANK, 60]], existing)],
     ['a delete', ({ stores }, existing) => deleteFitTest(stores, existing.id)],
   ])('leaves %s wholly done or wholly undone', async (_, action) => {
-    expect((await failEachWrite({ prepare, action })).partialWrites).toEqual([]);
+    expect((await failEachWrite({ prepare: storeFitTest, action })).partialWrites).toEqual([]);
   });
 });
 

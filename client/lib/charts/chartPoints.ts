@@ -1,10 +1,4 @@
-import {
-  getDatePart,
-  getTimePart,
-  toDayNumber,
-  type LocalDate,
-  type LocalDateTime,
-} from '@/lib/dates/localDates';
+import { getDatePart, getTimePart, toDayNumber, type LocalDateTime } from '@/lib/dates/localDates';
 
 export interface ChartPoint {
   /** Days since 1970-01-01, with the time of day as the fraction. */
@@ -14,7 +8,8 @@ export interface ChartPoint {
 
 const MINUTES_PER_DAY = 1440;
 
-export function toChartTime(dateTime: LocalDate | LocalDateTime): number {
+/** Also takes a date without a time, as midnight. */
+export function toChartTime(dateTime: LocalDateTime): number {
   const [hours = 0, minutes = 0] = getTimePart(dateTime).split(':').map(Number);
   return toDayNumber(getDatePart(dateTime)) + (hours * 60 + minutes) / MINUTES_PER_DAY;
 }

@@ -1,51 +1,27 @@
 // Checks the output of `expo export --source-maps`: no phone bundle may hold a module from dev/ or tests/.
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
-const PLATFORMS = ['ios', 'android'] as const;
+import { getExportPaths, getExportSize, PLATFORMS } from './exportFiles';
+
 /** Source map paths start at the project root. JSON files and assets are listed as modules too. */
 const UNSHIPPED_SOURCE_PATTERN = /^\/(dev|tests|e2e)\//;
 const ENTRY_SOURCE = '/client/index.ts';
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-interface PlatformFiles {
-  bundle: string;
-  assets: { path: string }[];
-}
-
-interface ExportMetadata {
-  fileMetadata: Record<(typeof PLATFORMS)[number], PlatformFiles>;
-}
 
 const outputDirectory = process.argv[2] ?? 'dist';
 
-function readJson<Content>(filePath: string): Content {
-  return JSON.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8')) as Content;
-}
-
-function formatSize(filePaths: readonly string[]): string {
-  const byteCount = filePaths.reduce(
-    (sum, filePath) => sum + statSync(path.join(outputDirectory, filePath)).size,
-    0,
-  );
-  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
-}
-
 function findUnshippedSources(bundlePath: string): string[] {
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
   // If the path format changed, the pattern would match nothing and the check would always pass.
   if (!sources.includes(ENTRY_SOURCE)) throw new Error(`${bundlePath}.map does not list ${ENTRY_SOURCE}`);
   return sources.filter((source) => UNSHIPPED_SOURCE_PATTERN.test(source));
 }
 
-const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
 for (const platform of PLATFORMS) {
-  const { bundle, assets } = fileMetadata[platform];
-  const assetPaths = [...new Set(assets.map((asset) => asset.path))];
+  const { bytecode, assets } = getExportSize(outputDirectory, platform);
   console.log(
-    `${platform}: ${formatSize([bundle])} bytecode + ${formatSize(assetPaths)} assets = ${formatSize([bundle, ...assetPaths])}`,
+    `${platform}: ${bytecode.toFixed(2)} MB bytecode + ${assets.toFixed(2)} MB assets = ${(bytecode + assets).toFixed(2)} MB`,
   );
-  for (const source of findUnshippedSources(bundle)) {
+  for (const source of findUnshippedSources(getExportPaths(outputDirectory, platform).bundlePath)) {
     console.error(`The ${platform} bundle holds ${source}`);
     process.exitCode = 1;
   }

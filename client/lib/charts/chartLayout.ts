@@ -7,7 +7,7 @@ import { formatCount, roundToDecimals } from '@/lib/numbers/numberFormat';
 import { downsamplePoints, type ChartPoint } from './chartPoints';
 
 /** The most points that one series draws, whatever its length. */
-export const MAX_DRAWN_POINT_COUNT = 120;
+const MAX_DRAWN_POINT_COUNT = 120;
 
 /** Keeps a marker at either end of the time axis inside the plot. */
 const HORIZONTAL_INSET = 7;
@@ -35,7 +35,7 @@ export interface ChartSeries {
   trend?: readonly ChartPoint[];
 }
 
-export interface DateTick {
+interface DateTick {
   date: LocalDate;
   x: number;
   textAnchor: 'start' | 'middle' | 'end';

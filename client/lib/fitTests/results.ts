@@ -11,7 +11,7 @@ export interface FitTestHistory {
   definitions: FitTestDefinition[];
 }
 
-export interface DatedResult {
+interface DatedResult {
   date: LocalDate;
   result: Quantity;
 }
@@ -32,7 +32,7 @@ export function getResult(fitTest: FitTest, { id, unit }: FitTestDefinition, uni
 }
 
 /** The tests that the history uses: in the latest fit test's order, then those removed earlier. */
-export function getUsedDefinitions({ fitTests, definitions }: FitTestHistory): FitTestDefinition[] {
+function getUsedDefinitions({ fitTests, definitions }: FitTestHistory): FitTestDefinition[] {
   const newestResults = [...fitTests].reverse().flatMap(({ results }) => results);
   const definitionIds = new Set(newestResults.map(({ definitionId }) => definitionId));
   return [...definitionIds].flatMap((definitionId) => definitions.filter(({ id }) => id === definitionId));

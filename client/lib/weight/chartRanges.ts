@@ -1,6 +1,6 @@
 import { addDays, type LocalDate } from '@/lib/dates/localDates';
 
-export const CHART_RANGES = ['month', 'quarter', 'program', 'year', 'all'] as const;
+const CHART_RANGES = ['month', 'quarter', 'program', 'year', 'all'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
 const RANGE_DAY_COUNTS = { month: 31, quarter: 92, year: 366 } as const;

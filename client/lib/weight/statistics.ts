@@ -5,7 +5,7 @@ import type { WeightStatus } from './goal';
 import { computeTrend, computeWeeklyRate, getDailyWeights, getEntryWeight } from './trend';
 import type { WeightEntry } from './types';
 
-export interface DatedWeight {
+interface DatedWeight {
   date: LocalDate;
   weight: Quantity;
 }

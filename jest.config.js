@@ -40,7 +40,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/tests/setup/timeZoneEnvironment.js',
       transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: nodeTestPatterns,
       setupFiles: ['<rootDir>/tests/setup/hermes.ts'],

@@ -1,4 +1,3 @@
-/** @jest-environment ./tests/setup/timeZoneEnvironment.js */
 import { addDays, countDaysBetween, toLocalDateTime } from '@/lib/dates/localDates';
 import { getLocalization, watchEnvironment } from '@/store/environment';
 

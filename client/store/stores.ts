@@ -26,7 +26,7 @@ export interface EnvironmentState {
 }
 
 /** Written by the reminder subscriber. `permission` is null while the reminder is off. */
-export interface ReminderState {
+interface ReminderState {
   permission: NotificationPermission | null;
   hasFailed: boolean;
 }

@@ -5,7 +5,7 @@ export interface NumberRules {
   isInteger?: boolean;
 }
 
-export type NumberInputError = 'comma' | 'format' | 'tooManyDecimals' | 'notWhole' | 'zero' | 'tooLarge';
+type NumberInputError = 'comma' | 'format' | 'tooManyDecimals' | 'notWhole' | 'zero' | 'tooLarge';
 
 export type NumberInput =
   | { status: 'empty'; value: null }

@@ -20,6 +20,7 @@ export function AppProviders({ stores, children }: { stores: Stores; children: R
       haptics: stores.services.haptics,
       dateTimePicker: stores.services.dateTimePicker,
       deviceLocale: environment.deviceLocale,
+      fontScale: environment.fontScale,
       today: environment.today,
       dates: getLocalization(stores, environment).dates,
     }),

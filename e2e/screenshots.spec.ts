@@ -6,7 +6,7 @@ import { loadScreenStates, openScreenState } from './support/screenState';
 const MAX_TALL_HEIGHT = 4000;
 const LARGE_TEXT_SCALE = 2;
 
-/** Runs in the page, whose `fontScale` is always 1. The DOM does not show the app's limits, so they are repeated here. */
+/** Runs in the page, because a browser does not apply `fontScale` to text. The DOM does not show the app's limits, so they are repeated here. */
 function scaleText(defaultScale: number): void {
   function getScale(element: Element, fontFamily: string): number {
     if (/feather/i.test(fontFamily) || element.closest('[aria-label=Roundbook]')) return 1;
@@ -53,6 +53,11 @@ for (const state of loadScreenStates()) {
       const height = Math.min(PHONE_SIZE.height + (await page.evaluate(getHiddenHeight)), MAX_TALL_HEIGHT);
       await captureAtSize(page, { ...PHONE_SIZE, height }, `${prefix}.tall.png`);
 
+      await page.evaluate((fontScale) => {
+        window.preview?.fakes.system.setFontScale(fontScale);
+        window.preview?.fakes.system.enterForeground();
+      }, LARGE_TEXT_SCALE);
+      await waitUntilStable(page);
       await page.evaluate(scaleText, LARGE_TEXT_SCALE);
       await captureAtSize(page, PHONE_SIZE, `${prefix}.large-text.png`);
     });

@@ -5,6 +5,10 @@ import { colors, fontFamilies, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
+import { useIsLargeText } from './useIsLargeText';
+
+/** Three figures of six characters fit a small phone's width up to this scale. */
+const MAX_VALUE_FONT_SCALE = 1.4;
 
 interface TableRowProps {
   label: string;
@@ -15,13 +19,14 @@ interface TableRowProps {
 
 /** One row of a label and figures. Stacked without gaps, rows form a table, also inside a list. */
 export function TableRow({ label, values, variant = 'body' }: TableRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isHeader = variant === 'header';
   const labelVariant = variant === 'total' ? 'bodyStrong' : 'body';
   return (
-    <Row accessible wraps justify="flex-end" gap="none" style={[styles.row, !isHeader && styles.ruled]}>
+    <Row accessible wraps={isLargeText} gap="none" style={[styles.row, !isHeader && styles.ruled]}>
       <AppText
         variant={isHeader ? 'caption' : labelVariant}
-        style={[styles.label, isHeader && styles.headerText]}
+        style={[isLargeText ? styles.labelLine : styles.labelColumn, isHeader && styles.headerText]}
       >
         {label}
       </AppText>
@@ -30,6 +35,7 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
           key={index}
           variant={isHeader ? 'caption' : 'number'}
           align="right"
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
           style={[styles.value, isHeader ? styles.headerText : styles.valueText]}
         >
           {value}
@@ -42,9 +48,9 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   ruled: { borderTopColor: colors.border, borderTopWidth: 1 },
-  // With large text the figures move to a line under the label.
-  label: { flexGrow: 1, flexBasis: '28%' },
-  value: { minWidth: '23%', paddingLeft: 6 },
-  valueText: { fontSize: 15 },
+  labelColumn: { flex: 1.45 },
+  labelLine: { width: '100%' },
+  value: { flex: 1 },
+  valueText: { fontSize: 14 },
   headerText: { fontFamily: fontFamilies.bodyStrong, fontSize: 12 },
 });

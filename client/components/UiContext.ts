@@ -10,6 +10,7 @@ export interface Ui {
   haptics: Haptics;
   dateTimePicker: DateTimePicker;
   deviceLocale: DeviceLocale;
+  fontScale: number;
   dates: DateFormatter;
   today: LocalDate;
 }

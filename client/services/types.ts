@@ -36,6 +36,8 @@ export interface Haptics {
 
 export interface System {
   appVersion: string;
+  /** The system's text size, where 1 is the default. */
+  getFontScale: () => number;
   /** Leaves the app on Android. Does nothing on iOS, which does not allow it. */
   exitApp: () => void;
   openSettings: () => Promise<void>;

@@ -8,8 +8,9 @@ import { scaleProgress, type ReportProgress } from '@/lib/backup/progress';
 import type { LastBackup, Settings } from '@/lib/settings/types';
 import type { FileLocation } from '@/services/files';
 
-import { deleteTemporaryArchives, discardFiles } from './backupFiles';
+import { deleteTemporaryArchives } from './backupFiles';
 import { getLocalNow, getToday } from './environment';
+import { discardFiles } from './files';
 import { markChanged } from './revisions';
 import { saveSettings } from './settings';
 import type { Stores } from './stores';

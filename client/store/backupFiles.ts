@@ -1,20 +1,9 @@
 // Settings and startup import this module, so it must not import the archive code.
 import { isArchiveFileName, parseSafetyBackups, type SafetyBackup } from '@/lib/backup/fileNames';
-import type { DirectoryName } from '@/services/files';
 
+import { discardFiles } from './files';
 import { markChanged } from './revisions';
 import type { Stores } from './stores';
-
-/** Deletes files that nothing refers to any more. It never rejects: the next launch removes what is left. */
-export async function discardFiles(
-  { services }: Stores,
-  directory: DirectoryName,
-  fileNames: Iterable<string>,
-): Promise<void> {
-  await Promise.allSettled(
-    [...fileNames].map((fileName) => services.files.deleteFile({ directory, fileName })),
-  );
-}
 
 /** Removes the archive that was last shared and any that an interrupted task left. It never rejects. */
 export async function deleteTemporaryArchives(stores: Stores): Promise<void> {

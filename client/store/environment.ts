@@ -51,12 +51,15 @@ function refreshToday(stores: Stores): void {
   if (today !== stores.environment.getState().today) stores.environment.setState({ today });
 }
 
-/** Keeps `today` and the device locale current until the returned function is called. */
+/** Keeps `today`, the device locale and the font scale current until the returned function is called. */
 export function watchEnvironment(stores: Stores): () => void {
   const intervalId = setInterval(() => refreshToday(stores), CLOCK_POLL_INTERVAL_MS);
   const unsubscribe = stores.services.system.subscribeToForeground(() => {
     refreshToday(stores);
-    stores.environment.setState({ deviceLocale: stores.services.locale.getDeviceLocale() });
+    stores.environment.setState({
+      deviceLocale: stores.services.locale.getDeviceLocale(),
+      fontScale: stores.services.system.getFontScale(),
+    });
   });
   return () => {
     clearInterval(intervalId);

@@ -2,7 +2,7 @@
 import { selectExportRecords } from '@/database/repositories/exportRecords';
 import { getStoredFileNames, isReportFileName } from '@/lib/reports/exportFiles';
 
-import { discardFiles } from './backupFiles';
+import { discardFiles } from './files';
 import type { Stores } from './stores';
 
 /** Removes the copies that were written for sharing, and the files of an interrupted export or delete. */

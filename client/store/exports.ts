@@ -15,8 +15,8 @@ import type { Report } from '@/lib/reports/model';
 import type { ExportRecord } from '@/lib/reports/types';
 import type { FileLocation } from '@/services/files';
 
-import { discardFiles } from './backupFiles';
 import { createRecordIdentity, getToday } from './environment';
+import { discardFiles } from './files';
 import { renderReportHtml, type RenderOptions } from './reportRendering';
 import { commitChange } from './revisions';
 import type { Stores } from './stores';

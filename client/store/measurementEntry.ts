@@ -14,7 +14,7 @@ import type { Units } from '@/lib/numbers/quantities';
 import { getEntryWeight } from '@/lib/weight/trend';
 
 import { createRecordIdentity, getToday } from './environment';
-import { deletePhotoFiles } from './photos';
+import { discardFiles } from './files';
 import { getCurrentProgramId } from './programs';
 import { commitChange } from './revisions';
 import type { Stores } from './stores';
@@ -67,8 +67,9 @@ export async function saveMeasurementDay(
     await deleteMeasurementDraft(runner);
   });
   const knownFileNames = [...(existing?.photoFileNames ?? []), ...addedFileNames];
-  await deletePhotoFiles(
+  await discardFiles(
     stores,
+    'photos',
     knownFileNames.filter((fileName) => !values.photoFileNames.includes(fileName)),
   );
 }
@@ -82,7 +83,7 @@ export async function deleteMeasurementDay(
     await deleteMeasurementDayRow(runner, day.id);
     await deleteMeasurementDraft(runner);
   });
-  await deletePhotoFiles(stores, [...day.photoFileNames, ...addedFileNames]);
+  await discardFiles(stores, 'photos', [...day.photoFileNames, ...addedFileNames]);
 }
 
 /** Cancels the form. If this rejects, the draft keeps its photos and reopens at the next launch. */
@@ -91,5 +92,5 @@ export async function discardMeasurementDraft(
   addedFileNames: readonly string[],
 ): Promise<void> {
   await stores.database.write(deleteMeasurementDraft);
-  await deletePhotoFiles(stores, addedFileNames);
+  await discardFiles(stores, 'photos', addedFileNames);
 }

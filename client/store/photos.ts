@@ -5,6 +5,7 @@ import { getPhotoTargetSize } from '@/lib/measurements/photoSize';
 import type { MeasurementDraft } from '@/lib/measurements/types';
 import type { FileLocation } from '@/services/files';
 
+import { discardFiles } from './files';
 import type { Stores } from './stores';
 
 export type PhotoSource = 'camera' | 'library';
@@ -22,13 +23,6 @@ const COMPARISON_FILE: FileLocation = { directory: 'temporary', fileName: 'round
 
 export function getPhotoUri({ services }: Stores, fileName: string): string {
   return services.files.getUri({ directory: 'photos', fileName });
-}
-
-/** Never rejects: a file that cannot be deleted now is an orphan, which the next launch deletes. */
-export async function deletePhotoFiles({ services }: Stores, fileNames: readonly string[]): Promise<void> {
-  await Promise.allSettled(
-    fileNames.map((fileName) => services.files.deleteFile({ directory: 'photos', fileName })),
-  );
 }
 
 function saveDraft(stores: Stores, draft: MeasurementDraft): Promise<void> {
@@ -55,7 +49,7 @@ async function importPhotos(
       await imageResizer.writeJpeg(uri, { directory: 'photos', fileName }, getPhotoTargetSize);
     }
   } catch (error) {
-    await deletePhotoFiles(stores, fileNames);
+    await discardFiles(stores, 'photos', fileNames);
     throw error;
   } finally {
     await Promise.allSettled([photoPicker.deleteCachedCopies()]);
@@ -113,8 +107,9 @@ async function deleteOrphans(stores: Stores, candidateFileNames: readonly string
     const draft = await selectMeasurementDraft(runner);
     return new Set([...(await selectPhotoFileNames(runner)), ...(draft?.photoFileNames ?? [])]);
   });
-  await deletePhotoFiles(
+  await discardFiles(
     stores,
+    'photos',
     candidateFileNames.filter((fileName) => !usedFileNames.has(fileName)),
   );
 }

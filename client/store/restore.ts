@@ -8,7 +8,7 @@ import type { ScheduleDay } from '@/lib/program/types';
 
 import bundledScheduleDays from '../../assets/data/schedules.json';
 import { loadNotebookSummary, writeSafetyBackup } from './backup';
-import { discardFiles } from './backupFiles';
+import { discardFiles } from './files';
 import { commitProgramChange } from './programs';
 import { discardRestoreCopy, type RestorePreview } from './restorePreview';
 import { saveLanguage } from './settings';

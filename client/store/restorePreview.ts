@@ -6,7 +6,7 @@ import type { ReportProgress } from '@/lib/backup/progress';
 import { summarizeRecords } from '@/lib/backup/summary';
 import type { FileLocation } from '@/services/files';
 
-import { discardFiles } from './backupFiles';
+import { discardFiles } from './files';
 import type { Stores } from './stores';
 
 const RESTORE_COPY: FileLocation = { directory: 'temporary', fileName: RESTORE_COPY_FILE_NAME };

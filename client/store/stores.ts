@@ -22,6 +22,7 @@ export type StartupState =
 export interface EnvironmentState {
   today: LocalDate;
   deviceLocale: DeviceLocale;
+  fontScale: number;
   languageSetting: LanguageSetting;
 }
 
@@ -55,6 +56,7 @@ export function createStores(services: Services): Stores {
   const environment = createStore<EnvironmentState>(() => ({
     today,
     deviceLocale,
+    fontScale: services.system.getFontScale(),
     languageSetting: 'system',
   }));
 

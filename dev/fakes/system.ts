@@ -5,6 +5,8 @@ import { createEmitter, type Fake } from './fake';
 export interface SystemControls {
   calls: ('exitApp' | 'openSettings')[];
   isKeptAwake: () => boolean;
+  /** The app reads it again when it returns to the foreground. */
+  setFontScale: (fontScale: number) => void;
   enterForeground: () => void;
   removeListeners: () => void;
 }
@@ -13,9 +15,11 @@ export function createFakeSystem(): Fake<System, SystemControls> {
   const calls: SystemControls['calls'] = [];
   const foreground = createEmitter();
   const wakeLocks = new Set<symbol>();
+  let fontScale = 1;
   return {
     service: {
       appVersion: '1.0.0',
+      getFontScale: () => fontScale,
       exitApp: () => void calls.push('exitApp'),
       openSettings: async () => void calls.push('openSettings'),
       keepAwake: () => {
@@ -28,6 +32,7 @@ export function createFakeSystem(): Fake<System, SystemControls> {
     controls: {
       calls,
       isKeptAwake: () => wakeLocks.size > 0,
+      setFontScale: (nextFontScale) => void (fontScale = nextFontScale),
       enterForeground: foreground.emit,
       removeListeners: foreground.removeListeners,
     },

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, minHeights, radii, spacing } from '@/constants/theme';
 
 import { AppText } from '../AppText';
 import { Column, Row } from '../Layout';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsLargeText } from '../useIsLargeText';
 
 interface FieldProps {
   label: string;
@@ -36,12 +37,9 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-const MAX_PAIR_FONT_SCALE = 1.3;
-
 /** Two fields side by side, or stacked with large text. Without `second`, its column stays empty. */
 export function FieldPair({ first, second }: { first: ReactNode; second?: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_PAIR_FONT_SCALE) {
+  if (useIsLargeText()) {
     return (
       <Column gap="md">
         {first}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { NumberField } from '@/components/fields/NumberField';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useUi } from '@/components/UiContext';
 import { useLocalization } from '@/hooks/useStores';
 import { formatTestName, formatTestUnit } from '@/lib/fitTests/definitions';
 import { applyTypedText, RESULT_RULES, type FormRow } from '@/lib/fitTests/formRows';
@@ -56,7 +57,7 @@ export function ResultRow({
   onOpenMenu,
 }: ResultRowProps): ReactElement {
   const { t, dates } = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useUi();
   const { definition } = row;
   const name = formatTestName(definition, t);
   const previousResult = previousFitTest && getResult(previousFitTest, definition, units);

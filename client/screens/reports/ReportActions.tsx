@@ -28,8 +28,8 @@ interface ReportActionsProps {
 export function ReportActions({ getReport, isDisabled = false }: ReportActionsProps): ReactElement {
   const stores = useStores();
   const { t } = useLocalization();
-  const { haptics } = useUi();
-  const { width, fontScale } = useWindowDimensions();
+  const { haptics, fontScale } = useUi();
+  const { width } = useWindowDimensions();
   const { runAction, isRunning } = useAction();
   const showShareMenu = useShareMenu(runAction);
   const showsProgress = useIsProlonged(isRunning);

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { CardSegment } from '@/components/Card';
 import { useContentStyle } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useUi } from '@/components/UiContext';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { getProgress } from '@/lib/program/progress';
@@ -17,7 +18,7 @@ import { createScheduleRows, getTopRowIndex, type ScheduleRow } from './schedule
 
 export function ScheduleList({ log }: { log: ProgramLog }): ReactElement {
   const { t } = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useUi();
   const contentStyle = useContentStyle();
   const listRef = useRef<FlatList<ScheduleRow>>(null);
   const { days, nextDay } = useMemo(() => getProgress(log), [log]);

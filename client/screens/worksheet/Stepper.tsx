@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -19,8 +19,7 @@ interface StepperProps {
 
 /** Grows to fill the `Row` that holds it. */
 export function Stepper({ decreaseLabel, increaseLabel, onStep, children }: StepperProps): ReactElement {
-  const { haptics } = useUi();
-  const { fontScale } = useWindowDimensions();
+  const { haptics, fontScale } = useUi();
 
   function applyStep(direction: -1 | 1): void {
     haptics.playSelection();

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, BackHandler, Linking } from 'react-native';
+import { AppState, BackHandler, Linking, PixelRatio } from 'react-native';
 
 import type { System } from '../types';
 
@@ -22,6 +22,7 @@ function subscribeToForeground(listener: () => void): () => void {
 
 export const system: System = {
   appVersion: Constants.expoConfig?.version ?? '',
+  getFontScale: () => PixelRatio.getFontScale(),
   exitApp: () => BackHandler.exitApp(),
   openSettings: () => Linking.openSettings(),
   keepAwake,

@@ -9,6 +9,7 @@ import type { MenuItem } from '@/components/feedback/MenuSheet';
 import { FormScreen } from '@/components/FormScreen';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
+import { SaveButton } from '@/components/SaveButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
@@ -62,10 +63,9 @@ export function WorkoutLogForm({ day, workout, onSelectWorkout }: WorkoutLogForm
       footer={
         <ButtonRow>
           <Button variant="secondary" label={t('common.skip')} onPress={() => void form.skipWorkout()} />
-          <Button
+          <SaveButton
             grows
-            icon="check"
-            label={t(form.savesBoth ? 'workoutLog.saveBoth' : 'common.save')}
+            label={form.savesBoth ? t('workoutLog.saveBoth') : undefined}
             isBusy={form.isSubmitting}
             onPress={form.saveEntries}
           />

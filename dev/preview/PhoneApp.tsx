@@ -5,7 +5,6 @@ import type { Services } from '@/services/types';
 
 import { createPreviewDevice } from './createPreviewDevice';
 import { parseParameters } from './parameters';
-import { APP_MOUNT_MARK } from './previewHandle';
 import { SystemBars } from './SystemBars';
 
 interface Launch {
@@ -22,7 +21,6 @@ async function startPreview(onLaunch: (launch: Launch) => void): Promise<void> {
   function launchApp(): void {
     fakes.killProcess();
     launchNumber += 1;
-    performance.mark(APP_MOUNT_MARK);
     onLaunch({ services, launchNumber, hasSystemBars: parameters.systemBars ?? false });
   }
 

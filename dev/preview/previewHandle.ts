@@ -1,8 +1,5 @@
 import type { FakeDevice } from '../fakes/createFakeServices';
 
-/** The performance mark that is set when seeding has ended and App is about to mount. */
-export const APP_MOUNT_MARK = 'app-mount';
-
 /** What the panel, Playwright and the benchmark reach as `window.preview`, once App has mounted. */
 export interface PreviewHandle extends FakeDevice {
   /** Kills the app and mounts it again on the same fakes. */

@@ -3,6 +3,7 @@ import { addWeighIn, getReport, RENDER_OPTIONS } from '../../tests/support/repor
 import { createTestStores } from '../../tests/support/testStores';
 import { deleteUnusedReportFiles } from './exportCleanup';
 import { deleteExport, exportReport, loadExports, prepareSharedFiles } from './exports';
+import { recoverWithNewNotebook } from './restore';
 
 const FILE_NAMES = ['weight-report-2027-01-10.csv', 'weight-report-2027-01-10.html'];
 
@@ -107,4 +108,11 @@ it('removes shared copies at launch and keeps the exports', async () => {
     [],
     FILE_NAMES,
   ]);
+});
+
+it('keeps unrecorded export files at launch after a database recovery', async () => {
+  const { stores, fakes } = await createExport();
+  await recoverWithNewNotebook(stores);
+  await deleteUnusedReportFiles(stores);
+  expect(fakes.files.getFileNames('exports')).toEqual(FILE_NAMES);
 });

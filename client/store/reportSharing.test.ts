@@ -2,7 +2,7 @@ import { createStubJpeg } from '../../dev/fakes/images';
 import { addDay } from '../../tests/support/measurementDays';
 import { addWeighIn, getReport, RENDER_OPTIONS } from '../../tests/support/reports';
 import { createTestStores } from '../../tests/support/testStores';
-import { exportReport } from './exports';
+import { exportReport, getReportFile } from './exports';
 import { printReport, saveReportCopy, shareReportFile } from './reportSharing';
 
 async function createExport(options = {}) {
@@ -49,6 +49,20 @@ describe('saveReportCopy', () => {
       'weight-report-2027-01-10-2.html',
       'weight-report-2027-01-10-2.csv',
     ]);
+  });
+
+  it('rejects when the first copy fails', async () => {
+    const { stores, fakes, files } = await createExport();
+    fakes.documentPicker.queueDirectory(new Map());
+    fakes.faults.setStorageFull(true);
+    await expect(saveReportCopy(stores, files)).rejects.toThrow('ENOSPC');
+  });
+
+  it('reports a partial copy when only the CSV fails', async () => {
+    const { stores, fakes, files } = await createExport();
+    fakes.documentPicker.queueDirectory(new Map());
+    fakes.files.removeFile(getReportFile(files, 'csv'));
+    expect(await saveReportCopy(stores, files)).toEqual({ status: 'savedWithoutCsv' });
   });
 
   it('treats a closed picker as no error', async () => {

@@ -42,17 +42,23 @@ export function shareReportSummary(stores: Stores, { summary }: ReportFiles): Pr
   return stores.services.sharing.shareText(summary);
 }
 
-/** Copies the HTML and the CSV into a directory that the user picks, overwriting nothing. */
+/**
+ * Copies the HTML and the CSV into a directory that the user picks, overwriting and deleting nothing
+ * there. It rejects only if no file was copied.
+ */
 export async function saveReportCopy(
   stores: Stores,
   reportFiles: ReportFiles,
-): Promise<{ status: 'saved' | 'cancelled' }> {
+): Promise<{ status: 'saved' | 'savedWithoutCsv' | 'cancelled' }> {
   const pick = await stores.services.documentPicker.pickDirectory();
   if (pick.status === 'cancelled') return pick;
   const fileNames = await pick.directory.listFileNames();
   const baseName = getUnusedBaseName(reportFiles.baseName, STORED_FORMATS, fileNames);
-  for (const format of STORED_FORMATS) {
-    await pick.directory.copyFile(getReportFile(reportFiles, format), `${baseName}.${format}`);
+  await pick.directory.copyFile(getReportFile(reportFiles, 'html'), `${baseName}.html`);
+  try {
+    await pick.directory.copyFile(getReportFile(reportFiles, 'csv'), `${baseName}.csv`);
+    return { status: 'saved' };
+  } catch {
+    return { status: 'savedWithoutCsv' };
   }
-  return { status: 'saved' };
 }

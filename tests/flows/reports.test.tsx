@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveLanguage, saveSettings } from '@/store/settings';
 import type { Stores } from '@/store/stores';
@@ -167,6 +167,17 @@ describe('actions', () => {
     ]);
   });
 
+  it('prints no photos when they are switched off just before the tap', async () => {
+    const app = await openReports(addTwoDays);
+    await pressControl(app, 'switch', 'Include photos');
+    fireEvent.press(screen.getByRole('switch', { name: 'Include photos' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Print' }));
+    await app.advanceClock(200);
+    expect(app.fakes.printing.printedPages).toMatchObject([
+      { html: expect.not.stringContaining('<figure>') },
+    ]);
+  });
+
   it('shares the summary as text', async () => {
     const app = await openReports(addTwoDays);
     await pressControl(app, 'button', 'Share');
@@ -180,6 +191,15 @@ describe('actions', () => {
     await pressControl(app, 'button', 'Share');
     await pressControl(app, 'button', /Save a copy to…/);
     expect(await screen.findByText('Copy saved')).toBeOnTheScreen();
+  });
+
+  it('says which file is missing when a copy is partial', async () => {
+    const app = await openWeightReport();
+    app.fakes.documentPicker.queueDirectory(new Map());
+    await pressControl(app, 'button', 'Export');
+    app.fakes.files.removeFile({ directory: 'exports', fileName: 'weight-report-2027-01-10.csv' });
+    await pressControl(app, 'button', /Save a copy to…/);
+    expect(await screen.findByText(/^The report was copied, but its CSV file wasn’t/)).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,8 @@ import { WorkProgress } from './WorkProgress';
 const MIN_WIDTH_FOR_ICONS = 375;
 
 interface ReportActionsProps {
-  getReport: () => Report | Promise<Report>;
+  /** Resolves to null if there is nothing to report, which cancels the action. */
+  getReport: () => Promise<Report | null>;
   isDisabled?: boolean;
 }
 
@@ -37,7 +38,10 @@ export function ReportActions({ getReport, isDisabled = false }: ReportActionsPr
   const options: RenderOptions = { headingFontAsset: Oswald_600SemiBold, onProgress: setFraction };
 
   function runWithReport(work: (report: Report) => Promise<void>): void {
-    runAction(async () => work(await getReport()).finally(() => setFraction(null)));
+    runAction(async () => {
+      const report = await getReport();
+      if (report) await work(report).finally(() => setFraction(null));
+    });
   }
 
   async function exportAndOfferSharing(report: Report): Promise<void> {

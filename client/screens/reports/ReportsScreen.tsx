@@ -6,10 +6,11 @@ import { IconButton } from '@/components/IconButton';
 import { LoadingState, QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useQuery } from '@/hooks/useQuery';
-import { useLocalization, useUnits } from '@/hooks/useStores';
+import { useLocalization, useStores, useUnits } from '@/hooks/useStores';
+import type { Report } from '@/lib/reports/model';
 import type { MainTabParamList } from '@/navigation/routes';
 import { loadReport } from '@/store/reports';
-import type { Stores, Topic } from '@/store/stores';
+import type { Topic } from '@/store/stores';
 
 import { EmptyReport } from './EmptyReport';
 import { ReportActions } from './ReportActions';
@@ -21,14 +22,15 @@ import { useReportFilter } from './useReportFilter';
 const TOPICS: readonly Topic[] = ['programs', 'measurements', 'fitTests', 'weights', 'worksheets'];
 
 export function ReportsScreen(): ReactElement {
+  const stores = useStores();
   const navigation = useNavigation();
   const localization = useLocalization();
   const units = useUnits();
   const journeyProgramId = useRoute<RouteProp<MainTabParamList, 'Reports'>>().params?.journeyProgramId;
   const { filter, selection, changeFilter } = useReportFilter(journeyProgramId);
   const load = useCallback(
-    (stores: Stores) => loadReport(stores, selection, localization, units),
-    [selection, localization, units],
+    () => loadReport(stores, selection, localization, units),
+    [stores, selection, localization, units],
   );
   const query = useQuery(TOPICS, load);
   const loaded = query.status === 'ready' ? query.data : null;
@@ -36,6 +38,11 @@ export function ReportsScreen(): ReactElement {
   // After a change of selection, the previous report stays on screen unless the next one takes long.
   const isWaiting = useIsProlonged(query.status === 'ready' && query.isStale);
   const { t } = localization;
+
+  // The report on screen can belong to the previous selection, which may have included photos.
+  async function loadSelectedReport(): Promise<Report | null> {
+    return (await load()).report;
+  }
 
   return (
     <Screen
@@ -52,7 +59,7 @@ export function ReportsScreen(): ReactElement {
           }
         />
       }
-      footer={report && <ReportActions getReport={() => report} isDisabled={isWaiting} />}
+      footer={report && <ReportActions getReport={loadSelectedReport} isDisabled={isWaiting} />}
     >
       <ReportPreview
         // A report that is opened from another screen starts at the top.

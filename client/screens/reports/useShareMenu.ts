@@ -25,6 +25,8 @@ export function useShareMenu(runAction: (work: () => Promise<unknown>) => void):
   async function saveCopy(files: ReportFiles): Promise<void> {
     const { status } = await saveReportCopy(stores, files);
     if (status === 'saved') showToast({ message: t('reports.actions.copySaved') });
+    if (status === 'savedWithoutCsv')
+      showToast({ tone: 'error', message: t('reports.actions.csvNotCopied') });
   }
 
   return ({ title, subtitle, files, extraItems = [] }) =>

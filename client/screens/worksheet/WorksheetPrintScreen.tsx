@@ -61,7 +61,7 @@ export function WorksheetPrintScreen({ route }: RootScreenProps<'WorksheetPrint'
   return (
     <Screen
       header={<StackHeader title={t('worksheet.report.open')} />}
-      footer={query.status === 'ready' && <ReportActions getReport={() => query.data} />}
+      footer={query.status === 'ready' && <ReportActions getReport={async () => query.data} />}
     >
       <QueryView query={query}>
         {({ title, sections: [table] }) => (

@@ -2,17 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/settings/types';
 
-import { openTab, pressButton, waitForText } from '../support/navigation';
+import { pressButton, waitForText } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
-
-/** Days of `mid-program`. */
-const DAYS = { twoSets: 18, finished: 29, withoutList: 34, eccentricUpper: 36 };
-
-async function openWorksheet(page: Page, t: Translate, dayIndex = DAYS.eccentricUpper): Promise<void> {
-  await openTab(page, t('tabs.Schedule'));
-  await pressButton(page, `${t('program.day', { dayIndex })},`);
-  await pressButton(page, new RegExp(`^${t('worksheet.title')}`));
-}
+import { DAYS, openWorksheet, openWorksheetMenu, openWorksheetMenuItem } from '../support/worksheet';
 
 async function logTwoSets(page: Page, t: Translate): Promise<void> {
   await openWorksheet(page, t);
@@ -23,25 +15,15 @@ async function logTwoSets(page: Page, t: Translate): Promise<void> {
   await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 3 }));
 }
 
-async function openMenuItem(page: Page, t: Translate, label: string): Promise<void> {
-  await openWorksheet(page, t);
-  await waitForText(page, t('worksheet.exerciseNumber', { exerciseNumber: 1 }));
-  await page
-    .getByRole('button', { name: t('common.more'), exact: true })
-    .last()
-    .click();
-  await pressButton(page, label);
-}
-
 async function openExerciseList(page: Page, t: Translate): Promise<void> {
-  await openMenuItem(page, t, t('worksheet.list.open'));
+  await openWorksheetMenuItem(page, t, t('worksheet.list.open'));
   await waitForText(page, t('worksheet.list.hint'));
 }
 
 async function openExerciseForm(page: Page, t: Translate): Promise<void> {
   await openExerciseList(page, t);
   await pressButton(page, /^Military Press/);
-  await waitForText(page, t('worksheet.list.remove'));
+  await waitForText(page, t('worksheet.list.kind'));
 }
 
 async function openHistory(page: Page, t: Translate): Promise<void> {
@@ -111,21 +93,26 @@ export const states: ScreenState[] = [
     scenario: 'mid-program',
     open: async (page, t) => {
       await logTwoSets(page, t);
-      await page
-        .getByRole('button', { name: t('common.more'), exact: true })
-        .last()
-        .click();
-      await waitForText(page, t('worksheet.finishEarly'));
+      await openWorksheetMenu(page, t);
     },
   },
   { name: 'exercise-list', scenario: 'mid-program', open: openExerciseList },
   { name: 'exercise-form', scenario: 'mid-program', open: openExerciseForm },
   {
+    name: 'exercise-delete',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openExerciseForm(page, t);
+      await pressButton(page, t('common.delete'));
+      await waitForText(page, t('worksheet.list.removeMessage'));
+    },
+  },
+  {
     name: 'exercise-removed',
     scenario: 'mid-program',
     open: async (page, t) => {
       await openExerciseForm(page, t);
-      await pressButton(page, t('worksheet.list.remove'));
+      await pressButton(page, t('common.delete'));
       await page.getByTestId('confirm-dialog').getByRole('button').first().click();
       await page
         .getByRole('button', { name: t('worksheet.list.restore', { name: 'Military Press' }) })
@@ -158,7 +145,7 @@ export const states: ScreenState[] = [
     name: 'print',
     scenario: 'mid-program',
     open: async (page, t) => {
-      await openMenuItem(page, t, t('worksheet.report.open'));
+      await openWorksheetMenuItem(page, t, t('worksheet.report.open'));
       await waitForText(page, t('worksheet.report.description'));
     },
   },

@@ -10,6 +10,7 @@ import { launchStores } from '../support/testStores';
 import { storeResults, WORKOUT_NAME } from '../support/worksheets';
 
 const SHEET_DISMISSAL_MS = 100;
+const FINISH_DELAY_MS = 800;
 
 /** In Classic, Eccentric Upper is on days 29 and 36, and Triometrics, which has no list, is on day 37. */
 function startAtDay(firstDayIndex: number) {
@@ -61,9 +62,21 @@ describe('the worksheet', () => {
     const logButton = screen.getByRole('button', { name: 'Log 5 reps' });
 
     for (let tapCount = 0; tapCount < 19; tapCount += 1) await app.user.press(logButton);
+    await app.advanceClock(FINISH_DELAY_MS);
 
     expect(await screen.findByText('19 of 19 sets filled in')).toBeOnTheScreen();
     expect(selectSets(app)).toEqual(selectSets(app, 29));
+  });
+
+  it('ignores an extra tap after the last set, instead of saving the workout', async () => {
+    const app = await openWorksheet();
+    const logButton = screen.getByRole('button', { name: 'Log 5 reps' });
+    for (let tapCount = 0; tapCount < 19; tapCount += 1) fireEvent.press(logButton);
+    await app.settle();
+
+    await pressButton(app, 'Finish');
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   it('logs one set for each tap made while a write is pending', async () => {
@@ -222,8 +235,8 @@ describe('the exercise list', () => {
     const app = await openMenuItem('Edit exercises');
     await pressButton(app, /^Military Press/);
 
-    await pressButton(app, 'Remove exercise');
-    await confirmDialog(app, 'Remove');
+    await pressButton(app, 'Delete');
+    await confirmDialog(app, 'Delete');
 
     expect(await screen.findByRole('button', { name: 'Put Military Press back' })).toBeOnTheScreen();
   });

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card, RowGroup } from '@/components/Card';
-import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DeleteButton } from '@/components/DeleteButton';
 import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import { FormScreen } from '@/components/FormScreen';
@@ -12,6 +11,7 @@ import { StackHeader } from '@/components/Headers';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
+import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
@@ -37,7 +37,6 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
   const { t } = useLocalization();
   const stores = useStores();
   const navigation = useNavigation();
-  const { askConfirmation } = useFeedback();
   const exercise = exercises.find(({ id }) => id === exerciseId);
   const initialValues = exercise ?? NEW_EXERCISE_VALUES;
   const [name, setName] = useState(initialValues.name);
@@ -61,21 +60,23 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
     );
   }
 
-  async function removeExercise(id: string): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('worksheet.list.removeTitle', { name: initialValues.name }),
-      message: t('worksheet.list.removeMessage'),
-      confirmLabel: t('worksheet.list.removeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      submitForm(() => setExerciseHidden(stores, id, true), { message: t('worksheet.list.removed') });
+  function removeExercise(id: string): void {
+    submitForm(() => setExerciseHidden(stores, id, true), { message: t('worksheet.list.removed') });
   }
 
   return (
     <FormScreen
       title={title}
-      footer={<Button icon="check" label={t('common.save')} isBusy={isSubmitting} onPress={saveExercise} />}
+      headerAction={
+        exercise && (
+          <DeleteButton
+            title={t('worksheet.list.removeTitle', { name: exercise.name })}
+            message={t('worksheet.list.removeMessage')}
+            onConfirm={() => removeExercise(exercise.id)}
+          />
+        )
+      }
+      footer={<SaveButton isBusy={isSubmitting} onPress={saveExercise} />}
     >
       <Card>
         <TextField
@@ -117,13 +118,6 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
             icon="trending-up"
             title={t('worksheet.history.view')}
             onPress={() => navigation.navigate('ExerciseHistory', { exerciseId: exercise.id })}
-          />
-          <ListRow
-            icon="trash-2"
-            tone="danger"
-            title={t('worksheet.list.remove')}
-            trailing={null}
-            onPress={() => void removeExercise(exercise.id)}
           />
         </RowGroup>
       )}

@@ -16,7 +16,16 @@ interface WorksheetFooterProps {
 
 export function WorksheetFooter({ draft, actions }: WorksheetFooterProps): ReactElement {
   const { t } = useLocalization();
-  if (!draft) return <Button icon="flag" label={t('worksheet.finish')} onPress={actions.finishWorksheet} />;
+  if (!draft) {
+    return (
+      <Button
+        icon="flag"
+        label={t('worksheet.finish')}
+        isBusy={actions.isFinishing}
+        onPress={actions.finishWorksheet}
+      />
+    );
+  }
 
   const values = parseDraft(draft);
   // The row does not wrap, so the main button stays under the thumb whatever its label.

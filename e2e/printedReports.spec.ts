@@ -3,27 +3,30 @@ import { writeFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { REPORT_KINDS, type ReportKind } from '@/lib/reports/selection';
+import { getExportBaseName } from '@/lib/reports/exportFiles';
+import { EXPORT_KINDS, type ExportKind } from '@/lib/reports/types';
 import type { Language } from '@/lib/settings/types';
 import { createI18n } from '@/locales/i18n';
 
 import { openPreview, SMALL_PHONE_SIZE } from './support/preview';
 import { includePhotos, openReport } from './support/reports';
+import { openWorksheetMenuItem } from './support/worksheet';
 
 /** The area inside the 13 mm margins, in CSS pixels. */
 const PRINTABLE_SIZES = { Letter: { width: 717, height: 957 }, A4: { width: 695, height: 1024 } };
 
-/** Exports the report of a completed program, and returns its HTML file. */
-async function exportHtml(page: Page, kind: ReportKind, language: Language): Promise<string> {
+/** Exports a report of a completed program, or a worksheet with earlier results, and returns its HTML file. */
+async function exportHtml(page: Page, kind: ExportKind, language: Language): Promise<string> {
   const t = createI18n(language).getFixedT(language);
-  await openPreview(page, { scenario: 'completed', language });
-  await openReport(page, t, kind);
+  await openPreview(page, { scenario: kind === 'worksheet' ? 'mid-program' : 'completed', language });
+  if (kind === 'worksheet') await openWorksheetMenuItem(page, t, t('worksheet.report.open'));
+  else await openReport(page, t, kind);
   if (kind === 'fitness' || kind === 'journey') await includePhotos(page, t);
   await page.getByRole('button', { name: t('reports.actions.export'), exact: true }).click();
   await page.getByText(t('reports.actions.exported')).waitFor();
   return page.evaluate(
     (fileName) => window.preview.fakes.files.getText({ directory: 'exports', fileName }),
-    `${kind}-report-2027-01-10.html`,
+    `${getExportBaseName(kind, '2027-01-10')}.html`,
   );
 }
 
@@ -52,9 +55,10 @@ const FIRST_PAGE_ENDS = {
   weight: '.type-chart',
   workouts: '.type-calendar',
   journey: '.type-photos',
+  worksheet: '.type-table',
 };
 
-for (const kind of REPORT_KINDS) {
+for (const kind of EXPORT_KINDS) {
   for (const language of ['en', 'es'] as const) {
     test(`printed ${kind} report ${language}`, async ({ page, context }, testInfo) => {
       const html = await exportHtml(page, kind, language);

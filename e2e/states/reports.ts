@@ -4,13 +4,28 @@ import { REPORT_KINDS, type ReportKind } from '@/lib/reports/selection';
 import type { Translate } from '@/lib/settings/types';
 
 import { pressButton } from '../support/navigation';
+import { waitUntilStable } from '../support/preview';
 import { chooseReport, includePhotos, openReport } from '../support/reports';
 import type { ScreenState } from '../support/screenState';
+
+const SCROLL_STEP = 1000;
 
 async function openFilter(page: Page, t: Translate, filter: 'program' | 'dates'): Promise<void> {
   await openReport(page, t, 'fitness');
   await pressButton(page, `${t(`reports.filters.${filter}`)}:`);
   await page.getByRole('dialog').waitFor();
+}
+
+/** The list mounts its rows as it scrolls, so the last table is reached in steps. */
+async function openComparison(page: Page, t: Translate): Promise<void> {
+  await openReport(page, t, 'journey');
+  const heading = page.getByRole('heading', { name: t('reports.sections.comparison') }).first();
+  await page.getByRole('heading', { name: t('reports.titles.journey') }).hover();
+  while ((await heading.count()) === 0) {
+    await page.mouse.wheel(0, SCROLL_STEP);
+    await waitUntilStable(page);
+  }
+  await heading.evaluate((element) => element.scrollIntoView());
 }
 
 async function exportReport(page: Page, t: Translate, kind: ReportKind): Promise<void> {
@@ -63,6 +78,8 @@ export const states: ScreenState[] = [
       await includePhotos(page, t);
     },
   },
+  { name: 'fitness-ten-years', scenario: 'ten-years', open: (page, t) => openReport(page, t, 'fitness') },
+  { name: 'journey-comparison', scenario: 'ten-years', open: openComparison },
   { name: 'program-menu', scenario: 'mid-program', open: (page, t) => openFilter(page, t, 'program') },
   { name: 'dates-menu', scenario: 'mid-program', open: (page, t) => openFilter(page, t, 'dates') },
   {

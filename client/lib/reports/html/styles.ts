@@ -28,7 +28,7 @@ section.type-statistics, section.type-chart, section.type-bars, section.type-day
 .pair { display: flex; gap: 28px; break-inside: avoid; }
 .pair > section { flex: 1 1 0; }
 .pair > section.type-chart { flex-grow: 1.7; }
-.pair > section.type-table + section.type-table { flex-grow: 1.3; }
+.pair > section.type-table + section.type-table { flex-grow: 1.75; }
 .pair td { padding-top: 3px; padding-bottom: 3px; line-height: 1.25; }
 
 .statistics { display: flex; padding: 12px 0; border: 1px solid ${colors.border}; border-radius: 20px; }
@@ -77,8 +77,9 @@ td.writeIn { height: 36px; border: 1px solid ${colors.skippedCell}; }
 .photos { font-size: 0; orphans: 1; widows: 1; }
 .photos figure { display: inline-block; width: 23.8%; margin: 2px 1.5% 2px 0; vertical-align: top; break-inside: avoid; }
 .photos figure:nth-child(4n) { margin-right: 0; }
-.photos img, .photos p { display: block; width: 100%; height: 214px; border-radius: 12px; object-fit: cover; }
-.journey .photos img, .journey .photos p { height: 178px; }
+.photos img, .photos p { display: block; width: 100%; height: 204px; border-radius: 12px; object-fit: cover; object-position: 50% 20%; }
+.journey .photos img, .journey .photos p { height: 168px; }
+.journey .type-photos { break-inside: avoid; }
 .photos p { padding: 72px 8px 0; border: 1px dashed ${colors.outline}; text-align: center; }
 .photos figcaption { margin: 3px 0; }
 .photos + .caption { margin-top: 0; }
@@ -98,6 +99,7 @@ const SCREEN_STYLES = `
   .chart { display: none; }
   .chart.phone { display: block; }
   .photos figure { width: 49%; }
+  .journey .photos img, .journey .photos p { height: 204px; }
   .photos figure:nth-child(2n) { margin-right: 0; }
   .calendar td { height: auto; }
   .calendar span, .writeIn { display: none; }

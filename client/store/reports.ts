@@ -136,7 +136,7 @@ async function buildReport(
   const log = program && (await loadProgramLog(stores, program.id));
   if (kind === 'weight') {
     const records = await database.read((runner) => readWeightRecords(runner, context, log));
-    return { report: createWeightReport(context, records), hasPhotos: false };
+    return { report: createWeightReport(context, records, log), hasPhotos: false };
   }
   if (!log) return { report: null, hasPhotos: false };
   if (kind === 'workouts') {

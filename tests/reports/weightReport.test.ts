@@ -39,6 +39,41 @@ it('shows a weekly rate of −1.4 for a loss of 0.2 a day', async () => {
   expect(getStatistics(await getReport(stores, 'weight'))['Weekly rate']).toBe('−1.4 lb');
 });
 
+describe('the weekly rate', () => {
+  /** A fall of 10 lb in December, then no change until the last weigh-in on January 1. */
+  async function createPlateauStores() {
+    const context = await createProgramStores();
+    await addWeighIn(context.stores, '2026-12-15', 190);
+    for (const date of ['2026-12-22', '2026-12-25', '2026-12-28', '2027-01-01']) {
+      await addWeighIn(context.stores, date, 180);
+    }
+    return context;
+  }
+
+  it('ends today, as the diary’s does', async () => {
+    const { stores } = await createPlateauStores();
+    expect(getStatistics(await getReport(stores, 'weight'))['Weekly rate']).toBe('0.0 lb');
+  });
+
+  it('ends on the last date of a past range', async () => {
+    const { stores } = await createPlateauStores();
+    const report = await getReport(stores, 'weight', { range: { from: '2026-12-01', to: '2027-01-03' } });
+    expect(getSection(report, 'statistics').caption).toBe(
+      'The weekly rate covers the three weeks up to Jan 3.',
+    );
+  });
+
+  it('ends on the last workout of an archived program', async () => {
+    const context = await createPlateauStores();
+    await addWorkout(context.stores, 1, '2027-01-02');
+    await addProgram(context, '2027-01-05');
+    const report = await getReport(context.stores, 'weight', { programId: context.programId });
+    expect(getSection(report, 'statistics').caption).toBe(
+      'The weekly rate covers the three weeks up to Jan 2.',
+    );
+  });
+});
+
 it('lists every entry with its whole note, converted to the current units', async () => {
   const { stores } = await createProgramStores();
   await addWeighIn(stores, '2027-01-08', 180, { note: 'First line\nSecond line' });

@@ -1,6 +1,8 @@
-import { getDatePart, getTimePart } from '@/lib/dates/localDates';
+import { getDatePart, getTimePart, type LocalDate } from '@/lib/dates/localDates';
 import { formatQuantity, roundQuantity } from '@/lib/numbers/numberFormat';
 import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
+import { getProgramRange } from '@/lib/program/programRecords';
+import type { ProgramLog } from '@/lib/program/types';
 import { computeWeightStatistics, type WeightStatistics } from '@/lib/weight/statistics';
 import { computeWeeklyRate, getDailyWeights, getEntryWeight } from '@/lib/weight/trend';
 import type { WeightEntry } from '@/lib/weight/types';
@@ -19,14 +21,20 @@ import { createWeightChart, getWeightChange, type WeightRecords } from './sectio
 
 const WEIGHT_FIGURES = ['start', 'latest', 'lowest', 'highest'] as const;
 
+/** Today, as in the diary, unless the selected program or range ended earlier. */
+function getEndDate({ today, range }: ReportContext, log: ProgramLog | null): LocalDate {
+  const endDate = log ? getProgramRange(log, today).to : today;
+  return range && range.to < endDate ? range.to : endDate;
+}
+
 function createStatistics(
   context: ReportContext,
   { entries, earlierEntries }: WeightRecords,
   statistics: WeightStatistics,
+  endDate: LocalDate,
 ): StatisticsSection {
   const { t, dates, units } = context;
-  const latestDate = statistics.latest.date;
-  const rate = computeWeeklyRate(getDailyWeights([...earlierEntries, ...entries], units), latestDate);
+  const rate = computeWeeklyRate(getDailyWeights([...earlierEntries, ...entries], units), endDate);
   const rateStatistics = rate
     ? [{ label: t('reports.statistics.weeklyRate'), value: formatWeightChange(rate, units) }]
     : [];
@@ -40,7 +48,7 @@ function createStatistics(
       ...createChangeStatistics(t('reports.columns.change'), getWeightChange(context, statistics)),
       ...rateStatistics,
     ],
-    caption: rate ? t('reports.weight.rateWindow', { date: dates.formatDate(latestDate) }) : undefined,
+    caption: rate ? t('reports.weight.rateWindow', { date: dates.formatDate(endDate) }) : undefined,
   };
 }
 
@@ -79,8 +87,12 @@ function createCsvRows({ t, units }: ReportContext, entries: readonly WeightEntr
   ];
 }
 
-/** Returns null if there is no weigh-in. */
-export function createWeightReport(context: ReportContext, records: WeightRecords): Report | null {
+/** `log` is the selected program's. Returns null if there is no weigh-in. */
+export function createWeightReport(
+  context: ReportContext,
+  records: WeightRecords,
+  log: ProgramLog | null,
+): Report | null {
   const { t, dates, units } = context;
   const statistics = computeWeightStatistics(records.entries, units);
   if (!statistics) return null;
@@ -98,7 +110,7 @@ export function createWeightReport(context: ReportContext, records: WeightRecord
           date: dates.formatFullDate(latest.date),
         }),
     sections: [
-      createStatistics(context, records, statistics),
+      createStatistics(context, records, statistics, getEndDate(context, log)),
       { ...createWeightChart(context, records, statistics), caption: t('reports.weight.chartLegend') },
       createEntryTable(context, records.entries),
     ],

@@ -1,11 +1,12 @@
 import { WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
 import { formatWorkoutName } from '@/lib/program/names';
 import type { ScheduledWorkout } from '@/lib/program/progress';
+import { getSessionId } from '@/lib/worksheet/sessions';
 import { getDisplayWeight } from '@/lib/worksheet/setFormat';
 
 import type { ReportContext } from './context';
 import type { CsvRow } from './model';
-import { getWorkoutId, type ExerciseSets, type ResultsByWorkout } from './sections/worksheetResults';
+import { type ExerciseSets, type ResultsByWorkout } from './sections/worksheetResults';
 
 const COLUMNS = [
   'day',
@@ -63,7 +64,7 @@ export function createWorkoutsCsvRows(
   resultsByWorkout: ResultsByWorkout,
 ): CsvRow[] {
   const records = workouts.flatMap((workout) => {
-    const exercises = resultsByWorkout.get(getWorkoutId(workout.key)) ?? [];
+    const exercises = resultsByWorkout.get(getSessionId(workout.key)) ?? [];
     return [
       createWorkoutRecord(context, workout),
       ...exercises.flatMap((exerciseSets) => createSetRecords(context, exerciseSets)),

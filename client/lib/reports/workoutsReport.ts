@@ -8,6 +8,7 @@ import {
 } from '@/lib/program/progress';
 import { getWeekIndex } from '@/lib/program/schedules';
 import type { ProgramLog, WorkoutEntry } from '@/lib/program/types';
+import { getSessionId } from '@/lib/worksheet/sessions';
 import type { ExerciseResult } from '@/lib/worksheet/types';
 
 import { formatSubtitle, type ReportContext } from './context';
@@ -24,7 +25,7 @@ import {
   createWorkoutCountStatistic,
   formatWorkoutLabel,
 } from './sections/programProgress';
-import { createResultTables, getWorkoutId, groupResultsByWorkout } from './sections/worksheetResults';
+import { createResultTables, groupResultsByWorkout } from './sections/worksheetResults';
 import { isInRange } from './selection';
 import { createWorkoutsCsvRows } from './workoutsCsv';
 
@@ -130,7 +131,7 @@ export function createWorkoutsReport(
   const workouts = getProgress(log)
     .days.flatMap((day) => day.workouts)
     .filter(({ key, entry }) => {
-      if (range === null || resultsByWorkout.has(getWorkoutId(key))) return true;
+      if (range === null || resultsByWorkout.has(getSessionId(key))) return true;
       return entry !== null && isInRange(entry.performedDate, range);
     });
   if (workouts.length === 0) return null;

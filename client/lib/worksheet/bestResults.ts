@@ -8,7 +8,6 @@ export interface ExerciseProgress {
   first: CompletedSet;
   /** Equals `first` when no later set beat it. */
   best: CompletedSet;
-  isImproved: boolean;
 }
 
 /** A weight that was not lifted once counts as no weight. */
@@ -44,9 +43,9 @@ export function getExerciseProgress(results: readonly ExerciseResult[]): Exercis
   for (const { exercise, result } of results) {
     const progress = progressById.get(exercise.id);
     if (!progress) {
-      progressById.set(exercise.id, { exercise, first: result, best: result, isImproved: false });
+      progressById.set(exercise.id, { exercise, first: result, best: result });
     } else if (isBetterSet(result, progress.best)) {
-      progressById.set(exercise.id, { ...progress, best: result, isImproved: true });
+      progressById.set(exercise.id, { ...progress, best: result });
     }
   }
   return [...progressById.values()];

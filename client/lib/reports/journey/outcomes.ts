@@ -1,6 +1,7 @@
 import { countDaysBetween } from '@/lib/dates/localDates';
 import { getLoggedRange, getProgress, type ProgramProgress } from '@/lib/program/progress';
 import type { Program, ProgramLog } from '@/lib/program/types';
+import { getProgramWeightChange } from '@/lib/program/weightChange';
 import { computeWeightStatistics, type WeightStatistics } from '@/lib/weight/statistics';
 import type { WeightEntry } from '@/lib/weight/types';
 
@@ -8,7 +9,7 @@ import type { ReportContext } from '../context';
 import type { FitnessRecords } from '../fitnessReport';
 import { getFitTestRows, type FitTestRow } from '../sections/fitTestChanges';
 import { getMeasurementChanges, type MeasurementChanges } from '../sections/measurementChanges';
-import { getWeightChange } from '../sections/weightChanges';
+import { labelWeightChange } from '../sections/weightChanges';
 
 export interface ProgramRecords extends FitnessRecords {
   log: ProgramLog;
@@ -22,7 +23,6 @@ export interface ProgramOutcome {
   /** The days from the start date to the last entry, both included. Null without an entry. */
   elapsedDayCount: number | null;
   weightStatistics: WeightStatistics | null;
-  /** The weight change is the diary's, or the measurement days' if the diary has none. */
   changes: MeasurementChanges;
   tests: FitTestRow[];
 }
@@ -31,13 +31,16 @@ export function getProgramOutcome(context: ReportContext, records: ProgramRecord
   const { program, entries } = records.log;
   const { from, to } = getLoggedRange(records.log);
   const weightStatistics = computeWeightStatistics(records.weightEntries, context.units);
-  const changes = getMeasurementChanges(context, records.days);
+  const weightChange = getProgramWeightChange(records.weightEntries, records.days, context.units);
   return {
     program,
     progress: getProgress(records.log),
     elapsedDayCount: entries.length === 0 ? null : countDaysBetween(from, to) + 1,
     weightStatistics,
-    changes: { ...changes, weight: getWeightChange(context, weightStatistics) ?? changes.weight },
+    changes: {
+      ...getMeasurementChanges(context, records.days),
+      weight: labelWeightChange(context, weightChange),
+    },
     tests: getFitTestRows(context, records.fitTestHistory),
   };
 }

@@ -1,11 +1,12 @@
 import { getFieldChange, getOverallChange, getReadings, getReadingsChange } from '@/lib/measurements/changes';
 import { TAPE_FIELDS, type MeasurementDay, type TapeField } from '@/lib/measurements/types';
 import { formatChange, formatQuantity } from '@/lib/numbers/numberFormat';
-import { LENGTH_SYMBOLS, WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
+import { LENGTH_SYMBOLS } from '@/lib/numbers/quantities';
 
 import { formatChangeWithUnit, type LabeledChange, type ReportContext } from '../context';
 import type { Statistic, TableSection } from '../model';
 import { createChangeTable, type ChangeRow } from './changeTable';
+import { labelWeightChange } from './weightChanges';
 
 export interface MeasurementChanges {
   fields: (ChangeRow & { field: TapeField })[];
@@ -60,12 +61,7 @@ export function getMeasurementChanges(
   return {
     fields: getFieldRows(context, days),
     overall: getOverall(context, days),
-    weight: weight && {
-      label: context.t('measurements.fields.weight'),
-      change: weight.change,
-      unitSymbol: WEIGHT_SYMBOLS[context.units],
-      firstDate: weight.first.date,
-    },
+    weight: labelWeightChange(context, weight && { change: weight.change, firstDate: weight.first.date }),
   };
 }
 

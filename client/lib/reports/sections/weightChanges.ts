@@ -16,17 +16,18 @@ export interface WeightRecords {
   earlierEntries: WeightEntry[];
 }
 
-export function getWeightChange(
+export function labelWeightChange(
   { t, units }: ReportContext,
-  statistics: WeightStatistics | null,
+  change: Pick<LabeledChange, 'change' | 'firstDate'> | null,
 ): LabeledChange | null {
-  if (!statistics?.change) return null;
-  return {
-    label: t('measurements.fields.weight'),
-    change: statistics.change,
-    unitSymbol: WEIGHT_SYMBOLS[units],
-    firstDate: statistics.start.date,
-  };
+  return change && { ...change, label: t('measurements.fields.weight'), unitSymbol: WEIGHT_SYMBOLS[units] };
+}
+
+export function getWeightChange(
+  context: ReportContext,
+  { change, start }: WeightStatistics,
+): LabeledChange | null {
+  return labelWeightChange(context, change && { change, firstDate: start.date });
 }
 
 export function createWeightChart(

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/lib/dates/localDates';
 import type { Units } from '@/lib/numbers/quantities';
 import { formatWorkoutName } from '@/lib/program/names';
-import type { WorkoutKey } from '@/lib/program/types';
+import { getSessionId } from '@/lib/worksheet/sessions';
 import { formatSet } from '@/lib/worksheet/setFormat';
 import type { CompletedSet, Exercise, ExerciseResult } from '@/lib/worksheet/types';
 
@@ -19,21 +19,17 @@ export interface ExerciseSets {
   sets: CompletedSet[];
 }
 
-/** Each workout's exercises in worksheet order, by `getWorkoutId`. */
+/** Each workout's exercises in worksheet order, by `getSessionId`. */
 export type ResultsByWorkout = Map<string, ExerciseSets[]>;
-
-export function getWorkoutId({ dayIndex, workoutIndex }: WorkoutKey): string {
-  return `${dayIndex}/${workoutIndex}`;
-}
 
 export function groupResultsByWorkout(results: readonly ExerciseResult[]): ResultsByWorkout {
   const resultsByWorkout: ResultsByWorkout = new Map();
   for (const { exercise, result } of results) {
-    const exercises = resultsByWorkout.get(getWorkoutId(result)) ?? [];
+    const exercises = resultsByWorkout.get(getSessionId(result)) ?? [];
     const existing = exercises.find((other) => other.exercise.id === exercise.id);
     if (existing) existing.sets.push(result);
     else exercises.push({ exercise, date: result.date, sets: [result] });
-    resultsByWorkout.set(getWorkoutId(result), exercises);
+    resultsByWorkout.set(getSessionId(result), exercises);
   }
   return resultsByWorkout;
 }

@@ -11,7 +11,7 @@ import { pairWithPreviousDays, type DayPair } from '@/lib/measurements/changes';
 import type { MeasurementDay } from '@/lib/measurements/types';
 import { addBaseline } from '@/lib/program/programRecords';
 import type { Program } from '@/lib/program/types';
-import { getRangeStart, type ChartRange } from '@/lib/weight/chartRanges';
+import { getRangeStart, type ChartRange } from '@/lib/charts/chartRanges';
 
 import { getToday } from './environment';
 import type { Stores } from './stores';

@@ -7,7 +7,7 @@ import {
 } from '@/database/repositories/weightEntries';
 import { addDays, getDatePart, type LocalDate } from '@/lib/dates/localDates';
 import type { Units } from '@/lib/numbers/quantities';
-import { getRangeStart, type ChartRange } from '@/lib/weight/chartRanges';
+import { getRangeStart, type ChartRange } from '@/lib/charts/chartRanges';
 import { createDiaryRows, type DiaryRow } from '@/lib/weight/diaryRows';
 import type { WeightStatus } from '@/lib/weight/goal';
 import { computeWeightStatus } from '@/lib/weight/statistics';

@@ -13,7 +13,7 @@ async function openList(page: Page, t: Translate, expectedText: string): Promise
 
 async function openNewEntry(page: Page, t: Translate): Promise<void> {
   await openList(page, t, t('fitTests.list.title'));
-  await pressButton(page, t('fitTests.add'));
+  await pressButton(page, t('focusPoints.add.fitTests'));
   await waitForText(page, t('fitTests.form.hint'));
 }
 
@@ -30,7 +30,7 @@ export const states: ScreenState[] = [
     scenario: 'day-1',
     open: async (page, t) => {
       await openList(page, t, t('fitTests.empty.title'));
-      await pressButton(page, t('fitTests.add'));
+      await pressButton(page, t('focusPoints.add.fitTests'));
       await page.getByRole('textbox', { name: t('fitTests.names.pushUps') }).fill('18');
       await page.getByRole('textbox', { name: t('fitTests.names.toeTouch') }).fill('-3');
       await pressButton(page, t('common.save'));

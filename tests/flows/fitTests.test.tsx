@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveFitTest } from '@/store/fitTests';
 
 import { confirmDialog, openTab, pressButton } from '../support/controls';
+import { chooseMenuItem } from '../support/measurementFlows';
 import { renderApp } from '../support/renderApp';
 import { launchStores } from '../support/testStores';
 
@@ -14,9 +15,6 @@ const EARLIER_FIT_TEST = {
     { definition: { id: 'toeTouch', name: null, unit: 'length' }, value: -3 },
   ],
 };
-
-/** A menu calls its item after it has closed. */
-const MENU_DISMISSAL_MS = 100;
 
 async function pressControl(app, role, name) {
   await app.user.press(screen.getAllByRole(role, { name }).at(-1));
@@ -43,10 +41,8 @@ async function openNewEntry(storedFitTest) {
   return app;
 }
 
-async function chooseRowAction(app, testName, action) {
-  await pressButton(app, `More: ${testName}`);
-  await pressButton(app, action);
-  await app.advanceClock(MENU_DISMISSAL_MS);
+function chooseRowAction(app, testName, action) {
+  return chooseMenuItem(app, `More: ${testName}`, action);
 }
 
 async function removeTest(app, testName) {
@@ -81,6 +77,18 @@ it('saves 0 as a result and leaves the others blank', async () => {
   expect(screen.getByText('1 of 9 results')).toBeOnTheScreen();
 });
 
+it('says what a blank entry needs and disables Save', async () => {
+  await openNewEntry();
+  expect(screen.getByText('Enter at least one result to save')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('says that a fit test is in centimeters when the display is imperial', async () => {
+  const app = await openList({ ...EARLIER_FIT_TEST, units: 'metric' });
+  await pressButton(app, /Dec 5/);
+  expect(screen.getByText('Recorded in centimeters')).toBeOnTheScreen();
+});
+
 it('saves a length as negative when its sign is switched', async () => {
   const app = await openNewEntry();
   enterText('Toe touch', '2.5');
@@ -107,6 +115,7 @@ it('starts the next entry from the added, moved and removed tests', async () => 
   await pressButton(app, 'Add a test');
   enterText('Name', 'Plank');
   await pressButton(app, 'Add');
+  enterText('Plank', '1');
   await pressButton(app, 'Save');
   await pressControl(app, 'button', 'Add fit test');
   expect(getTestNames()).toEqual([

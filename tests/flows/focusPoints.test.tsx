@@ -74,6 +74,12 @@ describe('the chart', () => {
     expect(screen.getByLabelText(/^Waist chart: 25\.0 → 21\.5/)).toBeOnTheScreen();
   });
 
+  test('opens with the change that was tapped when it spans more than a year', async () => {
+    const app = await renderTab({ '2025-06-12': { waist: 30 }, ...TWO_FULL_DAYS });
+    await pressButton(app, /Waist$/);
+    expect(screen.getByLabelText(/^Waist chart: 30\.0 → 21\.5/)).toBeOnTheScreen();
+  });
+
   test('leaves totals of other fields out', async () => {
     const app = await renderTab({ ...TWO_FULL_DAYS, '2027-01-08': { waist: 21 } });
     await pressButton(app, /^Overall change/);

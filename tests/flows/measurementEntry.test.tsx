@@ -90,6 +90,12 @@ test('keeps exactly 180 lb when only the note is edited in metric', async () => 
   expect(getStoredDays(app)).toMatchObject([{ weight: 180, units: 'imperial', note: 'Rested' }]);
 });
 
+test('says that a day is in pounds and inches when the display is metric', async () => {
+  const app = await renderWithDays({ '2027-01-08': { weight: 180 } }, { beforeLaunch: switchToMetric });
+  await openEntry(app, 'Jan 8');
+  expect(screen.getByText('Recorded in pounds and inches')).toBeOnTheScreen();
+});
+
 test('saves an unchanged 80.5 in Spanish', async () => {
   const app = await renderWithDays(
     { '2027-01-08': { weight: 80.5, units: 'metric' } },

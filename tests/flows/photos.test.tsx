@@ -96,14 +96,43 @@ test('keeps removed photos and deletes added ones when the form is cancelled', a
   expect(app.fakes.files.getFileNames('photos')).toEqual(['front.jpg', 'side.jpg']);
 });
 
+test('deletes a photo that finishes importing while the discard dialog is open', async () => {
+  const app = await openDayWithTwoPhotos();
+  app.fakes.photoPicker.queuePhotos([CAMERA_PHOTO]);
+  const resumeWrites = app.fakes.faults.pauseWrites();
+  await chooseMenuItem(app, 'Add photo', 'Take a photo');
+  await pressButton(app, 'Close');
+  resumeWrites();
+  await app.settle();
+  await confirmDialog(app, 'Discard');
+  expect(app.fakes.files.getFileNames('photos')).toEqual(['front.jpg', 'side.jpg']);
+});
+
+test('keeps the photos of both days when two rows are tapped in quick succession and the form is saved', async () => {
+  const app = await renderWithDays({
+    '2027-01-01': { photoFileNames: ['first.jpg'] },
+    '2027-01-08': { photoFileNames: ['latest.jpg'] },
+  });
+  await openFocusPoints(app);
+  const firstRow = screen.getByRole('button', { name: /^Jan 1/ });
+  await pressButton(app, /^Jan 8/);
+  fireEvent.press(firstRow);
+  await app.settle();
+  await pressButton(app, 'Save');
+  expect(app.fakes.files.getFileNames('photos')).toEqual(['first.jpg', 'latest.jpg']);
+});
+
 describe('after a relaunch', () => {
-  async function killDuringCapture() {
+  async function killDuringCapture(whileClosed?: (app: TestApp) => void) {
     const app = await renderApp();
     await openNewEntry(app);
     await app.user.type(screen.getByLabelText('Waist'), '35.5');
     jest.spyOn(app.services.photoPicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
     await chooseMenuItem(app, 'Add photo', 'Take a photo');
-    await app.relaunch(() => app.fakes.photoPicker.setPendingPhotos([CAMERA_PHOTO]));
+    await app.relaunch(() => {
+      app.fakes.photoPicker.setPendingPhotos([CAMERA_PHOTO]);
+      whileClosed?.(app);
+    });
     return app;
   }
 
@@ -111,6 +140,18 @@ describe('after a relaunch', () => {
     await killDuringCapture();
     expect(await screen.findByLabelText('Waist')).toHaveDisplayValue('35.5');
     expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('the photo comes back even if the user opened another form before it was imported', async () => {
+    let finishImport!: () => void;
+    const promise = new Promise<void>((resolve) => (finishImport = resolve));
+    const app = await killDuringCapture(({ services }) =>
+      jest.spyOn(services.photoPicker, 'deleteCachedCopies').mockReturnValue(promise),
+    );
+    await openNewEntry(app);
+    finishImport();
+    await app.settle();
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   });
 
   test('discarding the recovered form deletes its photo', async () => {

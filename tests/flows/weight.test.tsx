@@ -79,6 +79,23 @@ describe('the entry form', () => {
     expect(screen.getByRole('button', { name: 'Today, 7:00 AM, 180.0 lb, Edited' })).toBeOnTheScreen();
   });
 
+  it('shows the second weigh-in when two rows are tapped in quick succession', async () => {
+    const app = await renderApp({ scenario: 'mid-program' });
+    await openTab(app, 'Weight Diary');
+    const secondRow = screen.getByRole('button', { name: /^Yesterday/ });
+    await pressButton(app, /^Today/);
+    fireEvent.press(secondRow);
+    await app.settle();
+    expect(screen.getByRole('button', { name: 'Date: Yesterday' })).toBeOnTheScreen();
+  });
+
+  it('says that a weigh-in is in pounds when the display is metric', async () => {
+    const app = await renderWithEntry({ weight: 180 }, { settings: { units: 'metric' } });
+    await openTab(app, 'Weight Diary');
+    await pressButton(app, /^Today/);
+    expect(screen.getByText('Recorded in pounds')).toBeOnTheScreen();
+  });
+
   it('saves an unchanged 80.5 in Spanish', async () => {
     const app = await renderWithEntry(
       { weight: 80.5, units: 'metric' },
@@ -176,6 +193,28 @@ describe('the goal', () => {
   it('stays reached when it is passed and saved unchanged', async () => {
     await pressButton(await openPassedGoal(), 'Save');
     expect(screen.getByRole('button', { name: 'Goal reached: 175.0 lb' })).toBeOnTheScreen();
+  });
+
+  describe('set in pounds while the display is metric', () => {
+    async function openGoal() {
+      const app = await renderWithEntry({ weight: 180 }, { settings: { units: 'metric', weightGoal } });
+      await openTab(app, 'Weight Diary');
+      await pressButton(app, 'Goal 79.4 kg');
+      return app;
+    }
+
+    it('takes a new value in kilograms', async () => {
+      const app = await openGoal();
+      await enterText('Goal weight', '78');
+      await pressButton(app, 'Save');
+      expect(screen.getByRole('button', { name: 'Goal 78.0 kg' })).toBeOnTheScreen();
+    });
+
+    it('stays in pounds when it is saved unchanged', async () => {
+      const app = await openGoal();
+      await pressButton(app, 'Save');
+      expect((await launchStores(app)).stores.settings.getState().weightGoal).toEqual(weightGoal);
+    });
   });
 
   it('can be deleted', async () => {

@@ -36,6 +36,11 @@ export function formatTestUnit(unit: FitTestUnit, units: Units, t: Translate): s
   return unit === 'length' ? LENGTH_SYMBOLS[units] : t(`fitTests.unitSymbols.${unit}`);
 }
 
+/** True for every length but a vertical leap. A renamed test may measure something else. */
+export function allowsNegativeResult({ id, name, unit }: FitTestDefinition): boolean {
+  return unit === 'length' && !(id === 'verticalLeap' && name === null);
+}
+
 /** False for a test that the user added, whose better direction is unknown. */
 export function isImprovement(definitionId: string, change: number): boolean {
   const better = findDefaultTest(definitionId)?.better;

@@ -24,6 +24,11 @@ describe('applyTypedText', () => {
     expect(applyTypedText(createFormRow(TOE_TOUCH), '-3')).toMatchObject({ text: '3', isNegative: true });
   });
 
+  it('leaves a minus before a vertical leap in the text', () => {
+    const row = createFormRow({ id: 'verticalLeap', name: null, unit: 'length' });
+    expect(applyTypedText(row, '-3')).toMatchObject({ text: '-3', isNegative: false });
+  });
+
   it('leaves a minus before repetitions in the text', () => {
     expect(applyTypedText(createFormRow(PUSH_UPS), '-3')).toMatchObject({ text: '-3', isNegative: false });
   });
@@ -35,15 +40,26 @@ describe('parseRows', () => {
     ['0', 0],
     ['', null],
   ])('reads "%s" with the negative sign as %s', (text, expectedValue) => {
-    expect(parseRows([{ definition: TOE_TOUCH, text, isNegative: true }])[0].value).toBe(expectedValue);
+    const rows = [{ definition: TOE_TOUCH, text, isNegative: true }, createFormRow(PUSH_UPS, 18)];
+    expect(parseRows(rows)[0].value).toBe(expectedValue);
   });
 
   it('returns null when one result is invalid', () => {
     expect(parseRows([createFormRow(PUSH_UPS, 18), { ...createFormRow(TOE_TOUCH), text: '2,5' }])).toBeNull();
   });
 
-  it('returns null without rows', () => {
-    expect(parseRows([])).toBeNull();
+  it.each(['reps', 'bpm'])('returns null for a fraction of %s', (unit) => {
+    expect(parseRows([createFormRow({ id: 'custom', name: 'Custom', unit }, 7.5)])).toBeNull();
+  });
+
+  it('accepts a fraction of a second', () => {
+    expect(parseRows([createFormRow({ id: 'wallSquat', name: null, unit: 'seconds' }, 7.5)])[0].value).toBe(
+      7.5,
+    );
+  });
+
+  it('returns null when every result is blank', () => {
+    expect(parseRows([createFormRow(PUSH_UPS), createFormRow(TOE_TOUCH)])).toBeNull();
   });
 });
 

@@ -1,10 +1,8 @@
 import { parseNumberInput, toInputText, type NumberRules } from '@/lib/numbers/numberInput';
 import type { Translate } from '@/lib/settings/types';
 
-import { DEFAULT_DEFINITIONS, formatTestName } from './definitions';
+import { allowsNegativeResult, DEFAULT_DEFINITIONS, formatTestName } from './definitions';
 import type { FitTest, FitTestDefinition } from './types';
-
-export const RESULT_RULES: NumberRules = { allowsZero: true };
 
 /** One test in the entry form. */
 export interface FormRow {
@@ -19,6 +17,10 @@ export interface FitTestFormData {
   fitTest: FitTest | null;
   previousFitTest: FitTest | null;
   definitions: FitTestDefinition[];
+}
+
+export function getResultRules({ unit }: FitTestDefinition): NumberRules {
+  return { allowsZero: true, isInteger: unit === 'reps' || unit === 'bpm' };
 }
 
 export function createFormRow(definition: FitTestDefinition, value: number | null = null): FormRow {
@@ -36,23 +38,23 @@ export function createInitialRows({ fitTest, previousFitTest, definitions }: Fit
   });
 }
 
-/** A minus typed before a length moves to `isNegative`. */
+/** A minus typed before a result that may be negative moves to `isNegative`. */
 export function applyTypedText(row: FormRow, text: string): FormRow {
-  const hasSign = row.definition.unit === 'length' && /^[-\u2212]/.test(text);
+  const hasSign = allowsNegativeResult(row.definition) && /^[-\u2212]/.test(text);
   return hasSign ? { ...row, text: text.slice(1), isNegative: true } : { ...row, text };
 }
 
-/** Returns null if `rows` is empty or one of them holds an invalid number. */
+/** Returns null if one of `rows` holds an invalid number, or if none holds a result. */
 export function parseRows(
   rows: readonly FormRow[],
 ): { definition: FitTestDefinition; value: number | null }[] | null {
   const results = [];
   for (const { definition, text, isNegative } of rows) {
-    const { status, value } = parseNumberInput(text, RESULT_RULES);
+    const { status, value } = parseNumberInput(text, getResultRules(definition));
     if (status === 'invalid') return null;
     results.push({ definition, value: value && isNegative ? -value : value });
   }
-  return results.length > 0 ? results : null;
+  return results.some(({ value }) => value !== null) ? results : null;
 }
 
 export function moveRow(rows: readonly FormRow[], fromIndex: number, toIndex: number): FormRow[] {

@@ -1,13 +1,14 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { DeleteButton } from '@/components/DeleteButton';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
+import { RecordUnitsBanner } from '@/components/RecordUnitsBanner';
+import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useQuery } from '@/hooks/useQuery';
@@ -37,6 +38,8 @@ function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
     JSON.stringify({ date, rows }) !== JSON.stringify(initial),
   );
   const results = parseRows(rows);
+  const isBlank = rows.every(({ text }) => text.trim() === '');
+  const hasLength = rows.some(({ definition }) => definition.unit === 'length');
 
   function saveForm(): void {
     if (!results) return;
@@ -62,15 +65,17 @@ function FitTestForm({ data }: { data: FitTestFormData }): ReactElement {
         )
       }
       footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isDisabled={!results}
-          isBusy={isSubmitting}
-          onPress={saveForm}
-        />
+        <>
+          {isBlank && rows.length > 0 && (
+            <AppText variant="caption" align="center">
+              {t('fitTests.form.needsResult')}
+            </AppText>
+          )}
+          <SaveButton isDisabled={!results} isBusy={isSubmitting} onPress={saveForm} />
+        </>
       }
     >
+      {hasLength && <RecordUnitsBanner dimension="length" recordUnits={units} displayUnits={displayUnits} />}
       <RowGroup>
         <DateTimeField
           mode="date"
@@ -96,7 +101,7 @@ export function FitTestEntryScreen({ route }: RootScreenProps<'FitTestEntry'>): 
   const header = <StackHeader title={t('fitTests.form.title')} exit="close" />;
   return (
     <QueryView query={query} renderFrame={(state) => <Screen header={header}>{state}</Screen>}>
-      {(data) => <FitTestForm data={data} />}
+      {(data) => <FitTestForm key={data.fitTest?.id} data={data} />}
     </QueryView>
   );
 }

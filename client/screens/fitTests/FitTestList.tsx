@@ -43,7 +43,11 @@ export function FitTestList(): ReactElement {
 
   const emptyState = (
     <EmptyState illustration="pulse" title={t('fitTests.empty.title')} message={t('fitTests.empty.message')}>
-      <Button icon="plus" label={t('fitTests.add')} onPress={() => navigation.navigate('FitTestEntry')} />
+      <Button
+        icon="plus"
+        label={t('focusPoints.add.fitTests')}
+        onPress={() => navigation.navigate('FitTestEntry')}
+      />
     </EmptyState>
   );
 

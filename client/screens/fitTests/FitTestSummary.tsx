@@ -48,7 +48,7 @@ function ComparisonRow({ comparison }: { comparison: TestComparison }): ReactEle
   );
 }
 
-/** Each test's first result against its latest. Renders nothing while every result is blank. */
+/** Each test's first result against its latest. Renders nothing for an empty `history`. */
 export function FitTestSummary({ history }: { history: FitTestHistory }): ReactElement | null {
   const { t, dates } = useLocalization();
   const units = useUnits();

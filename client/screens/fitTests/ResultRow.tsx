@@ -6,11 +6,11 @@ import { NumberField } from '@/components/fields/NumberField';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
-import { colors, radii, spacing } from '@/constants/theme';
 import { useUi } from '@/components/UiContext';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
-import { formatTestName, formatTestUnit } from '@/lib/fitTests/definitions';
-import { applyTypedText, RESULT_RULES, type FormRow } from '@/lib/fitTests/formRows';
+import { allowsNegativeResult, formatTestName, formatTestUnit } from '@/lib/fitTests/definitions';
+import { applyTypedText, getResultRules, type FormRow } from '@/lib/fitTests/formRows';
 import { formatResult, getResult } from '@/lib/fitTests/results';
 import type { FitTest } from '@/lib/fitTests/types';
 import type { Units } from '@/lib/numbers/quantities';
@@ -77,7 +77,7 @@ export function ResultRow({
           )}
         </Column>
         <Row gap="none" style={styles.controls}>
-          {definition.unit === 'length' && (
+          {(allowsNegativeResult(definition) || row.isNegative) && (
             <SignToggle
               label={t('fitTests.form.negative', { name })}
               isNegative={row.isNegative}
@@ -101,7 +101,7 @@ export function ResultRow({
       <NumberField
         label={name}
         unit={formatTestUnit(definition.unit, units, t)}
-        rules={RESULT_RULES}
+        rules={getResultRules(definition)}
         value={row.text}
         onChangeText={(text) => onChange(applyTypedText(row, text))}
         renderRow={renderRow}

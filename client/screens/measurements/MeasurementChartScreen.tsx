@@ -1,14 +1,14 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChartRangeControl } from '@/components/ChartRangeControl';
 import { StackHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { useQuery } from '@/hooks/useQuery';
 import { useCurrentLog, useLocalization } from '@/hooks/useStores';
-import { getAvailableRanges, type ChartRange } from '@/lib/weight/chartRanges';
+import { getAvailableRanges, type ChartRange } from '@/lib/charts/chartRanges';
 import type { RootScreenProps } from '@/navigation/routes';
 import { loadChartDays } from '@/store/measurements';
 import type { Stores } from '@/store/stores';
@@ -19,7 +19,8 @@ export function MeasurementChartScreen({ route }: RootScreenProps<'MeasurementCh
   const metric = route.params.field;
   const { t } = useLocalization();
   const ranges = getAvailableRanges(useCurrentLog() !== null);
-  const [range, setRange] = useState<ChartRange>('year');
+  // The figure that opens this screen is the change over all records.
+  const [range, setRange] = useState<ChartRange>('all');
   const query = useQuery(
     ['measurements'],
     useCallback((stores: Stores) => loadChartDays(stores, range), [range]),
@@ -28,12 +29,7 @@ export function MeasurementChartScreen({ route }: RootScreenProps<'MeasurementCh
   return (
     <Screen header={<StackHeader title={t(`measurements.fields.${metric}`)} />} isScrollable={false}>
       <View style={styles.ranges}>
-        <SegmentedControl
-          label={t('weight.chart.range')}
-          options={ranges.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
-          value={range}
-          onChange={setRange}
-        />
+        <ChartRangeControl ranges={ranges} value={range} onChange={setRange} />
       </View>
       <QueryView query={query}>{(days) => <MetricHistory days={days} metric={metric} />}</QueryView>
     </Screen>

@@ -26,7 +26,10 @@ export function MeasurementEntryScreen({ route }: RootScreenProps<'MeasurementEn
         <Screen header={<StackHeader title={t('measurements.title')} exit="close" />}>{state}</Screen>
       )}
     >
-      {(formData) => <MeasurementForm {...formData} recoveredDraft={recoveredDraft} />}
+      {(formData) => (
+        // A second tap replaces the route's params, and one day's input must not be saved over another day.
+        <MeasurementForm key={formData.existing?.id} {...formData} recoveredDraft={recoveredDraft} />
+      )}
     </QueryView>
   );
 }

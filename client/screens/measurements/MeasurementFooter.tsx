@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Layout';
+import { SaveButton } from '@/components/SaveButton';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { getDraftStatus, parseDraft } from '@/lib/measurements/draft';
@@ -50,13 +50,7 @@ export function MeasurementFooter({ draft, isBusy, onSave }: MeasurementFooterPr
           </Column>
         )}
       </Column>
-      <Button
-        grows
-        label={t('common.save')}
-        isDisabled={status !== 'valid'}
-        isBusy={isBusy}
-        onPress={onSave}
-      />
+      <SaveButton grows isDisabled={status !== 'valid'} isBusy={isBusy} onPress={onSave} />
     </Row>
   );
 }

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { useFeedback } from '@/components/feedback/FeedbackProvider';
+import { DeleteButton } from '@/components/DeleteButton';
 import { TextField } from '@/components/fields/TextField';
 import { FormScreen } from '@/components/FormScreen';
-import { IconButton } from '@/components/IconButton';
+import { RecordUnitsBanner } from '@/components/RecordUnitsBanner';
 import { MAX_MEASUREMENT_NOTE_LENGTH } from '@/constants/limits';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useLocalization, useStores } from '@/hooks/useStores';
+import { useLocalization, useStores, useUnits } from '@/hooks/useStores';
 import { parseDraft } from '@/lib/measurements/draft';
 import type { MeasurementDay, MeasurementDraft } from '@/lib/measurements/types';
 import { deleteMeasurementDay, saveMeasurementDay, type MeasurementFormData } from '@/store/measurementEntry';
@@ -28,7 +28,7 @@ export function MeasurementForm({
 }: MeasurementFormProps): ReactElement {
   const { t } = useLocalization();
   const stores = useStores();
-  const { askConfirmation } = useFeedback();
+  const displayUnits = useUnits();
   const [draft, setDraft] = useState(recoveredDraft ?? initialDraft);
   const photos = useDraftPhotos(draft, setDraft, existing);
   const isEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
@@ -42,14 +42,7 @@ export function MeasurementForm({
     });
   }
 
-  async function confirmDelete(day: MeasurementDay): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('measurements.delete.title'),
-      message: t('measurements.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteDay(day: MeasurementDay): void {
     submitForm(() => deleteMeasurementDay(stores, day, photos.addedFileNames), {
       message: t('measurements.deleted'),
     });
@@ -59,17 +52,18 @@ export function MeasurementForm({
     <FormScreen
       title={t('measurements.title')}
       headerAction={
-        existing && (
-          <IconButton
-            icon="trash-2"
-            label={t('common.delete')}
-            isDisabled={photos.isAdding}
-            onPress={() => void confirmDelete(existing)}
+        existing &&
+        !photos.isAdding && (
+          <DeleteButton
+            title={t('measurements.delete.title')}
+            message={t('measurements.delete.message')}
+            onConfirm={() => deleteDay(existing)}
           />
         )
       }
       footer={<MeasurementFooter draft={draft} isBusy={isSubmitting || photos.isAdding} onSave={saveDay} />}
     >
+      <RecordUnitsBanner dimension="weightAndLength" recordUnits={draft.units} displayUnits={displayUnits} />
       <MeasurementFields draft={draft} setDraft={setDraft} existing={existing} initialDraft={initialDraft} />
       <PhotoEditor photos={photos} />
       <Card>

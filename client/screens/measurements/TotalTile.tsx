@@ -34,13 +34,7 @@ export function TotalTile(): ReactElement {
   }
   if (query.status === 'error') {
     return (
-      <Tile
-        label={label}
-        value={null}
-        caption={t('measurements.tile.readError')}
-        action="open"
-        onPress={query.retry}
-      />
+      <Tile label={label} value={null} caption={t('weight.tile.error')} action="open" onPress={query.retry} />
     );
   }
 

@@ -33,6 +33,8 @@ export function useDraftPhotos(
   const [addedFileNames, setAddedFileNames] = useState(() =>
     draft.photoFileNames.filter((fileName) => !existing?.photoFileNames.includes(fileName)),
   );
+  // The discard dialog keeps the callback of the render that opened it, and an import may finish after that.
+  const latestAddedFileNames = useRef(addedFileNames);
   const isDiscarded = useRef(false);
 
   /** A failure leaves the draft and its photos for the next launch. */
@@ -59,6 +61,7 @@ export function useDraftPhotos(
     const allAddedFileNames = [...addedFileNames, ...newFileNames];
     // Once the picker has closed, the stored draft is needed only to protect the photos of an open form.
     if (isDiscarded.current || allAddedFileNames.length === 0) return discardDraft(allAddedFileNames);
+    latestAddedFileNames.current = allAddedFileNames;
     setAddedFileNames(allAddedFileNames);
     setDraft((current) => ({ ...current, photoFileNames: [...current.photoFileNames, ...newFileNames] }));
   }
@@ -72,7 +75,7 @@ export function useDraftPhotos(
     setFileNames: (photoFileNames) => setDraft((current) => ({ ...current, photoFileNames })),
     discardAddedPhotos: () => {
       isDiscarded.current = true;
-      void discardDraft(addedFileNames);
+      void discardDraft(latestAddedFileNames.current);
     },
   };
 }

@@ -6,15 +6,15 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ChartRangeControl } from '@/components/ChartRangeControl';
 import { Figure } from '@/components/Figure';
 import type { IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { useCurrentLog, useLocalization, useSettings, useToday } from '@/hooks/useStores';
 import { formatQuantity, roundQuantity } from '@/lib/numbers/numberFormat';
 import { WEIGHT_SYMBOLS, type Quantity } from '@/lib/numbers/quantities';
-import { getAvailableRanges, getDefaultRange, type ChartRange } from '@/lib/weight/chartRanges';
+import { getAvailableRanges, getDefaultRange, type ChartRange } from '@/lib/charts/chartRanges';
 import { getGoalProgress, isTowardGoal, type WeightStatus } from '@/lib/weight/goal';
 import { getEntryWeight } from '@/lib/weight/trend';
 import { formatWeight, formatWeightChange } from '@/lib/weight/weightFormat';
@@ -89,12 +89,7 @@ export function TrendCard({ status }: { status: WeightStatus }): ReactElement {
       </Column>
       <WeightChart range={range} />
       <Column style={styles.ranges}>
-        <SegmentedControl
-          label={t('weight.chart.range')}
-          options={ranges.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
-          value={range}
-          onChange={setChosenRange}
-        />
+        <ChartRangeControl ranges={ranges} value={range} onChange={setChosenRange} />
       </Column>
       {!status.weeklyRate && (
         <AppText variant="caption" align="center">

@@ -8,7 +8,7 @@ import { CHART_HEIGHT, TimeChart } from '@/components/TimeChart';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useToday, useUnits } from '@/hooks/useStores';
 import { getDatePart } from '@/lib/dates/localDates';
-import type { ChartRange } from '@/lib/weight/chartRanges';
+import type { ChartRange } from '@/lib/charts/chartRanges';
 import { getEntryWeight } from '@/lib/weight/trend';
 import { formatEntryTime, formatWeight } from '@/lib/weight/weightFormat';
 import type { WeightPoint } from '@/lib/weight/weightSeries';

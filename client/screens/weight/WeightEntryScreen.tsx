@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DeleteButton } from '@/components/DeleteButton';
 import { DateTimeField } from '@/components/fields/DateTimeField';
@@ -11,6 +10,8 @@ import { TextField } from '@/components/fields/TextField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
+import { RecordUnitsBanner } from '@/components/RecordUnitsBanner';
+import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { MAX_WEIGHT_NOTE_LENGTH } from '@/constants/limits';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -84,16 +85,9 @@ function WeightForm({ title, entry, latestEntry }: WeightFormProps): ReactElemen
           />
         )
       }
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isDisabled={weight === null}
-          isBusy={isSubmitting}
-          onPress={saveEntry}
-        />
-      }
+      footer={<SaveButton isDisabled={weight === null} isBusy={isSubmitting} onPress={saveEntry} />}
     >
+      <RecordUnitsBanner dimension="weight" recordUnits={units} displayUnits={displayUnits} />
       <Card>
         <NumberField
           autoFocus
@@ -162,7 +156,7 @@ export function WeightEntryScreen({ route }: RootScreenProps<'WeightEntry'>): Re
       query={query}
       renderFrame={(state) => <Screen header={<StackHeader title={title} exit="close" />}>{state}</Screen>}
     >
-      {(entries) => <WeightForm title={title} {...entries} />}
+      {(entries) => <WeightForm key={entries.entry?.id} title={title} {...entries} />}
     </QueryView>
   );
 }

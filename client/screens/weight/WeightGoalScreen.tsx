@@ -2,17 +2,18 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DeleteButton } from '@/components/DeleteButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { FormScreen } from '@/components/FormScreen';
 import { StackHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
+import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useSettings, useStores } from '@/hooks/useStores';
+import { roundQuantity } from '@/lib/numbers/numberFormat';
 import { parseNumberInput, toInputText } from '@/lib/numbers/numberInput';
 import { getChange, WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
 import { createGoal } from '@/lib/weight/goal';
@@ -34,16 +35,17 @@ function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
   const stores = useStores();
   const settings = useSettings();
   const [savedGoal] = useState(settings.weightGoal);
-  const units = savedGoal?.units ?? settings.units;
-  const initialText = toInputText(savedGoal?.weight ?? null);
+  const { units } = settings;
+  const initialWeight = savedGoal && roundQuantity(getEntryWeight(savedGoal, units));
+  const initialText = toInputText(initialWeight);
   const [text, setText] = useState(initialText);
   const { submitForm, isSubmitting } = useFormSubmit(text !== initialText);
   const weight = parseNumberInput(text).value;
 
   function saveGoal(): void {
     if (weight === null) return;
-    // An unchanged goal keeps its direction, so that one already passed stays reached.
-    const weightGoal = weight === savedGoal?.weight ? savedGoal : createGoal(weight, units, latestEntry);
+    // An unchanged goal keeps its units and its direction, so that one already passed stays reached.
+    const weightGoal = weight === initialWeight ? savedGoal : createGoal(weight, units, latestEntry);
     submitForm(() => saveSettings(stores, { weightGoal }), { message: t('weight.goal.saved') });
   }
 
@@ -71,15 +73,7 @@ function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
           />
         )
       }
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isDisabled={weight === null}
-          isBusy={isSubmitting}
-          onPress={saveGoal}
-        />
-      }
+      footer={<SaveButton isDisabled={weight === null} isBusy={isSubmitting} onPress={saveGoal} />}
     >
       <Card>
         <NumberField

@@ -20,7 +20,7 @@ it("shows the next workout when every table but the program's and the settings i
     scenario: 'mid-program',
     beforeLaunch: ({ fakes }) =>
       fakes.faults.failReads(
-        /weight_entries|measurement_d|fit_test|set_results|exercises|export_records|dismissed_prompts/,
+        /weight_entries|measurement_d|"fit_test|set_results|exercises|export_records|dismissed_prompts/,
       ),
   });
   expect(screen.getByText('Next workout · Day 33')).toBeOnTheScreen();

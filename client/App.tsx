@@ -11,6 +11,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { AppProviders } from '@/AppProviders';
+import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
 import { StartupGate } from '@/navigation/StartupGate';
 import { CrashScreen } from '@/screens/startup/CrashScreen';
 import type { Services } from '@/services/types';
@@ -47,7 +48,9 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppProviders stores={stores}>
       <StatusBar style="dark" />
-      <ErrorBoundary FallbackComponent={CrashScreen}>{isVisible && <StartupGate />}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <FeedbackProvider>{isVisible && <StartupGate />}</FeedbackProvider>
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
+import { TouchBlockerProvider } from '@/components/TouchBlocker';
 import { UiContext, type Ui } from '@/components/UiContext';
 import { colors } from '@/constants/theme';
 import { StoresContext } from '@/hooks/useStores';
@@ -34,7 +34,7 @@ export function AppProviders({ stores, children }: { stores: Stores; children: R
           <StoresContext value={stores}>
             <I18nextProvider i18n={stores.i18n}>
               <UiContext value={ui}>
-                <FeedbackProvider>{children}</FeedbackProvider>
+                <TouchBlockerProvider>{children}</TouchBlockerProvider>
               </UiContext>
             </I18nextProvider>
           </StoresContext>

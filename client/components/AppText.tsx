@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { colors, textVariants, type ColorName } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, textVariants, type ColorName } from '@/constants/theme';
 
 export type TextVariant = keyof typeof textVariants;
 
@@ -11,8 +11,6 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   align?: 'center' | 'right';
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function AppText({ variant = 'body', color, align, style, ...props }: AppTextProps): ReactElement {
   const colorName = color ?? (variant === 'caption' || variant === 'label' ? 'textSecondary' : 'text');

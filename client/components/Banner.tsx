@@ -25,11 +25,7 @@ export function Banner({ tone = 'neutral', icon, title, message, children }: Ban
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? `${title}. ${message ?? ''}` : null);
   return (
-    <Card
-      style={styles[tone]}
-      role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
-    >
+    <Card style={styles[tone]} role={isAlert ? 'alert' : undefined}>
       <Row gap="md" align="flex-start">
         <Icon name={icon} size={20} color={ICON_COLORS[tone]} />
         <Column fills>

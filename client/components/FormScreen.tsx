@@ -23,23 +23,27 @@ interface FormScreenProps {
   /** Stays under the header while the content scrolls. */
   subheader?: ReactNode;
   footer: ReactNode;
+  /** False for a form with one text input, where Next would do nothing. */
+  hasSeveralInputs?: boolean;
   scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   children: ReactNode;
 }
 
 /** The iOS number pads have no return key, so the form supplies Next and Done. */
-function KeyboardActions(): ReactElement | null {
+function KeyboardActions({ hasNext }: { hasNext: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   if (!isKeyboardVisible) return null;
   return (
-    <Row justify="space-between" style={styles.keyboardActions}>
-      <Button
-        variant="link"
-        size="small"
-        label={t('common.next')}
-        onPress={() => KeyboardController.setFocusTo('next')}
-      />
+    <Row justify={hasNext ? 'space-between' : 'flex-end'} style={styles.keyboardActions}>
+      {hasNext && (
+        <Button
+          variant="link"
+          size="small"
+          label={t('common.next')}
+          onPress={() => KeyboardController.setFocusTo('next')}
+        />
+      )}
       <Button
         variant="link"
         size="small"
@@ -57,6 +61,7 @@ export function FormScreen({
   headerAction,
   subheader,
   footer,
+  hasSeveralInputs = true,
   scrollRef,
   children,
 }: FormScreenProps): ReactElement {
@@ -77,7 +82,7 @@ export function FormScreen({
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-          <KeyboardActions />
+          <KeyboardActions hasNext={hasSeveralInputs} />
           {footer}
         </Footer>
       </KeyboardStickyView>

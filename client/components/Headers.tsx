@@ -57,7 +57,13 @@ export function StackHeader({ title, exit = 'back', action }: StackHeaderProps):
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  header: {
+    alignContent: 'center',
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   title: { flex: 1 },
   action: { minWidth: minHeights.touchTarget },
 });

@@ -6,14 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 
+import { TouchBlocker, useTouchBlockerOnUnmount } from './TouchBlocker';
+
 const ENTRANCE_DURATION_MS = 200;
 const ENTRANCE_DISTANCE = 32;
-const DISMISSAL_DURATION_MS = 100;
-
-/** iOS refuses to present a picker, a share sheet or another overlay until the native modal is gone. */
-export function waitForDismissal(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
-}
 
 interface OverlayProps {
   label: string;
@@ -27,6 +23,7 @@ interface OverlayProps {
 /** A panel over a scrim, visible while mounted. */
 export function Overlay({ label, placement, onClose, panelStyle, children }: OverlayProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  useTouchBlockerOnUnmount();
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: ENTRANCE_DURATION_MS })), [progress]);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -52,6 +49,7 @@ export function Overlay({ label, placement, onClose, panelStyle, children }: Ove
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      <TouchBlocker />
     </Modal>
   );
 }

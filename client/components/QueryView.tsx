@@ -23,7 +23,7 @@ function ErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(t('common.readError.title'));
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <EmptyState
         illustration="alert"
         title={t('common.readError.title')}

@@ -47,7 +47,12 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
     <View style={[styles.screen, { paddingTop: top }]}>
       {header}
       {isScrollable ? (
-        <ScrollView tabIndex={0} contentContainerStyle={[contentStyle, styles.content]}>
+        <ScrollView
+          tabIndex={0}
+          // A sheet's touches pass through its React parents, where the default would spend one on closing the keyboard.
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentStyle, styles.content]}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -21,17 +21,17 @@ interface SheetProps {
 
 /**
  * A bottom sheet, visible while mounted, that stays above the keyboard. It covers toasts, and iOS shows
- * no dialog or menu over it: show an error inside it, or unmount it and `waitForDismissal` first.
+ * no dialog or menu over it: show an error inside it.
  */
 export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
   return (
     <Overlay
       label={title}
       placement="flex-end"
       onClose={onClose}
-      panelStyle={[styles.sheet, { paddingBottom: bottom + spacing.lg }]}
+      panelStyle={[styles.sheet, !isScrollable && bottomPadding]}
     >
       <Row style={styles.header}>
         <Column fills>
@@ -43,7 +43,10 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
         <IconButton icon="x" label={t('common.close')} onPress={onClose} />
       </Row>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, bottomPadding]}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -63,6 +63,9 @@ export const textVariants = {
   number: { fontFamily: fontFamilies.number, fontSize: 17, lineHeight: 22 },
 } as const;
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { card: 20, input: 12, pill: 999 } as const;

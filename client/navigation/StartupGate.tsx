@@ -4,13 +4,15 @@ import { useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
 import { AgreementScreen } from '@/screens/startup/AgreementScreen';
 import { DatabaseTooNewScreen, LoadFailedScreen, LoadingScreen } from '@/screens/startup/StatusScreens';
+import { getCurrentProgramId } from '@/store/programs';
 
 import { lazyScreens } from './lazyScreens';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows the navigator once the notebook is open, and until then the screen for the startup state. */
 export function StartupGate(): ReactElement {
-  const startup = useStore(useStores().startup);
+  const stores = useStores();
+  const startup = useStore(stores.startup);
   switch (startup.status) {
     case 'needsAgreement':
       return <AgreementScreen />;
@@ -24,6 +26,11 @@ export function StartupGate(): ReactElement {
     case 'databaseUnreadable':
       return createElement(lazyScreens.getRecovery());
     case 'ready':
-      return <RootNavigator opensProgramSetup={startup.opensProgramSetup} />;
+      // Retry after a crash mounts the navigator again, by which time a program may have started.
+      return (
+        <RootNavigator
+          opensProgramSetup={startup.opensProgramSetup && getCurrentProgramId(stores) === null}
+        />
+      );
   }
 }

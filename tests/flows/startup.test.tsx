@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { confirmDialog, openTab, pickDateTime, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
@@ -73,6 +73,16 @@ it('stays on Program Setup with a message when the program cannot be stored', as
   await pressButton(app, 'Start');
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /Mass/ })).toBeChecked();
+});
+
+it('stores one program when Start is tapped twice', async () => {
+  const app = await renderApp({ scenario: 'no-program' });
+  await pressButton(app, 'Choose a schedule');
+  const startButton = screen.getByRole('button', { name: 'Start' });
+  fireEvent.press(startButton);
+  fireEvent.press(startButton);
+  await app.settle();
+  expect(app.fakes.sql.selectRows('select status from programs')).toEqual([{ status: 'active' }]);
 });
 
 it('switches to Spanish from Settings without a restart', async () => {

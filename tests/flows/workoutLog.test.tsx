@@ -123,6 +123,17 @@ describe('Workout Log', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Morning');
   });
 
+  it('skips one workout when Skip is tapped twice while the other has input', async () => {
+    const app = await renderProgram({ scheduleId: 'doubles' });
+    await pressButton(app, 'Log next workout');
+    await pressOption(app, '4 stars');
+    await pressOption(app, 'Cold Start');
+    await pressButton(app, 'Skip');
+    await app.advanceClock(150);
+    await pressButton(app, 'Skip');
+    expect(selectEntries(app, 'workout_name')).toEqual([{ workout_name: 'Cold Start' }]);
+  });
+
   it('keeps the input when the user declines to discard it', async () => {
     const app = await renderApp();
     await pressButton(app, 'Log next workout');
@@ -169,6 +180,16 @@ describe('Workout Log', () => {
   });
 });
 
+it("tells screen readers a logged day's date, rating and note in Schedule", async () => {
+  const app = await renderApp();
+  await pressButton(app, 'Log next workout');
+  await pressOption(app, '4 stars');
+  await app.user.paste(screen.getByLabelText('Note'), 'Paused twice');
+  await pressButton(app, 'Save');
+  await openTab(app, 'Schedule');
+  expect(screen.getByHintText('Jan 10 · Normal · 4 stars · Has a note')).toHaveAccessibleName(/^Day 1,/);
+});
+
 describe('Profile', () => {
   it('logs one workout when Mark done is tapped twice', async () => {
     const app = await renderApp();
@@ -185,6 +206,16 @@ describe('Profile', () => {
     expect(screen.getByText('Next workout · Day 1')).toBeOnTheScreen();
   });
 
+  it('withdraws Undo once the entry has been edited', async () => {
+    const app = await renderApp();
+    await pressButton(app, 'Mark done');
+    await openTab(app, 'Schedule');
+    await pressButton(app, /^Day 1,/);
+    await app.user.paste(screen.getByLabelText('Note'), 'Paused twice');
+    await pressButton(app, 'Save');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it.each([
     ['Rested', 'Rest'],
     ['Did Dynamix', 'Dynamix'],
@@ -196,7 +227,7 @@ describe('Profile', () => {
     ]);
   });
 
-  it('celebrates when the last workout is logged', async () => {
+  it('shows the completion card when the last workout is logged', async () => {
     const app = await renderProgram({ firstDayIndex: 90 });
     await pressButton(app, 'Rested');
     expect(screen.getByText('You finished Classic')).toBeOnTheScreen();

@@ -12,11 +12,13 @@ import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '@/lib/errors/errorMessages';
 
-import { waitForDismissal } from '../Overlay';
 import { useUi } from '../UiContext';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 import { MenuSheet, type Menu } from './MenuSheet';
 import { ToastView, type Toast } from './ToastView';
+
+/** iOS refuses to present a picker, a share sheet or another overlay until the native modal is gone. */
+const DISMISSAL_DURATION_MS = 100;
 
 interface Feedback {
   /** Replaces the current toast. A success toast also plays a haptic. */
@@ -39,11 +41,15 @@ export function useFeedback(): Feedback {
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useUi();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
   const [overlay, setOverlay] = useState<ReactElement | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
 
   const feedback = useMemo<Feedback>(() => {
+    function replaceToast(nextToast: Toast): void {
+      setToast((current) => ({ ...nextToast, id: (current?.id ?? 0) + 1 }));
+    }
+
     function openOverlay(element: ReactElement): void {
       Keyboard.dismiss();
       setOverlay(element);
@@ -51,15 +57,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
 
     function closeOverlay(onClosed?: () => void): void {
       setOverlay(null);
-      void waitForDismissal().then(onClosed);
+      if (onClosed) setTimeout(onClosed, DISMISSAL_DURATION_MS);
     }
 
     return {
       showToast: (nextToast) => {
         if (nextToast.tone !== 'error') haptics.playSuccess();
-        setToast(nextToast);
+        replaceToast(nextToast);
       },
-      showError: (error) => setToast({ tone: 'error', message: getErrorMessage(error, t) }),
+      showError: (error) => replaceToast({ tone: 'error', message: getErrorMessage(error, t) }),
       askConfirmation: (confirmation) =>
         new Promise((resolve) =>
           openOverlay(
@@ -74,7 +80,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {toast && <ToastView toast={toast} onHide={hideToast} />}
+      {toast && <ToastView key={toast.id} toast={toast} onHide={hideToast} />}
       {overlay}
     </FeedbackContext>
   );

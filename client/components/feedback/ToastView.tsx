@@ -27,16 +27,18 @@ interface ToastViewProps {
   onHide: () => void;
 }
 
+/** Needs a new `key` for each toast, so that a repeated message is announced and timed again. */
 export function ToastView({ toast, onHide }: ToastViewProps): ReactElement {
   const { message, tone = 'success', action } = toast;
   const { bottom } = useSafeAreaInsets();
   const isError = tone === 'error';
+  const durationMs = isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
   useAnnouncement(message);
 
   useEffect(() => {
-    const timeoutId = setTimeout(onHide, isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timeoutId = setTimeout(onHide, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast, isError, onHide]);
+  }, [durationMs, onHide]);
 
   return (
     <KeyboardStickyView
@@ -44,7 +46,7 @@ export function ToastView({ toast, onHide }: ToastViewProps): ReactElement {
       offset={{ opened: bottom - minHeights.touchTarget }}
       style={[styles.position, { bottom: bottom + BOTTOM_CLEARANCE }]}
     >
-      <View role="alert" aria-live="polite" style={[styles.toast, !action && styles.transparentToTouch]}>
+      <View role="alert" style={[styles.toast, !action && styles.transparentToTouch]}>
         <Icon
           name={isError ? 'alert-circle' : 'check-circle'}
           size={20}

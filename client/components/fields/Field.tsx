@@ -31,7 +31,7 @@ export function Field({ label, detail, children }: FieldProps): ReactElement {
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
-    <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+    <AppText variant="caption" color="danger" role="alert">
       {message}
     </AppText>
   );

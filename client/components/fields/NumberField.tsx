@@ -8,8 +8,9 @@ import {
   type KeyboardTypeOptions,
   type TextInputProps,
 } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { colors, spacing, textVariants } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, spacing, textVariants } from '@/constants/theme';
 import { getDotSuggestion, parseNumberInput, type NumberRules } from '@/lib/numbers/numberInput';
 
 import { AppText } from '../AppText';
@@ -26,6 +27,10 @@ interface NumberFieldProps extends Pick<TextInputProps, 'placeholder' | 'autoFoc
   unit?: string;
   rules?: NumberRules;
   isRequired?: boolean;
+  /** The form's own objection to a number that satisfies `rules`. */
+  error?: string;
+  /** Makes the return key move to the next input. By default it closes the keyboard. */
+  hasNextField?: boolean;
   size?: 'regular' | 'large';
   /** Lays the input out in a row of the caller's, in place of the label above it. The error goes below. */
   renderRow?: (input: ReactElement) => ReactNode;
@@ -38,6 +43,17 @@ function getKeyboardType(isInteger: boolean, decimalSeparator: string): Keyboard
   return Platform.OS === 'ios' && decimalSeparator !== '.' ? 'numbers-and-punctuation' : 'decimal-pad';
 }
 
+function getReturnKeyProps(keyboardType: KeyboardTypeOptions, hasNextField: boolean): TextInputProps {
+  // The iOS pads have no return key, and `returnKeyType` would add a toolbar under the form's own.
+  if (Platform.OS === 'ios' && keyboardType !== 'numbers-and-punctuation') return {};
+  if (!hasNextField) return { returnKeyType: 'done' };
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  };
+}
+
 export function NumberField({
   label,
   value,
@@ -45,6 +61,8 @@ export function NumberField({
   unit,
   rules = {},
   isRequired = false,
+  error: formError,
+  hasNextField = false,
   size = 'regular',
   renderRow,
   ...inputProps
@@ -62,8 +80,9 @@ export function NumberField({
     return isVisible ? t(`common.numberErrors.${input.error}`) : null;
   }
 
-  const error = getVisibleError();
+  const error = formError ?? getVisibleError();
   const suggestion = getDotSuggestion(value, rules);
+  const keyboardType = getKeyboardType(rules.isInteger ?? false, deviceLocale.decimalSeparator);
   const valueStyle = size === 'large' ? styles.large : styles.regular;
 
   const input = (
@@ -78,7 +97,9 @@ export function NumberField({
         aria-label={label}
         value={value}
         onChangeText={onChangeText}
-        keyboardType={getKeyboardType(rules.isInteger ?? false, deviceLocale.decimalSeparator)}
+        keyboardType={keyboardType}
+        {...getReturnKeyProps(keyboardType, hasNextField)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         selectTextOnFocus
         placeholderTextColor={colors.textTertiary}

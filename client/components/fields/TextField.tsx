@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, spacing, textVariants } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, spacing, textVariants } from '@/constants/theme';
 
 import { Field, FieldError, inputStyles } from './Field';
 
@@ -48,6 +48,8 @@ export function TextField({
           value={value}
           maxLength={maxLength}
           multiline={multiline}
+          returnKeyType={multiline ? undefined : 'done'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -64,10 +66,12 @@ const styles = StyleSheet.create({
   // A line height misplaces the text of a single-line input on iOS.
   text: { fontFamily: textVariants.body.fontFamily, fontSize: textVariants.body.fontSize },
   multiline: {
-    minHeight: 76,
-    maxHeight: 180,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    minHeight: 3 * textVariants.body.lineHeight,
+    maxHeight: 7 * textVariants.body.lineHeight,
+    // A margin, because scrolled text runs into padding. iOS pads a multiline input unless `paddingTop` is set.
+    marginVertical: spacing.sm,
+    paddingTop: 0,
+    lineHeight: textVariants.body.lineHeight,
     textAlignVertical: 'top',
   },
 });

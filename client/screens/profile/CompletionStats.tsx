@@ -7,7 +7,7 @@ import { useLocalization, useUnits } from '@/hooks/useStores';
 import { getOverallChange } from '@/lib/measurements/changes';
 import { formatChange } from '@/lib/numbers/numberFormat';
 import { LENGTH_SYMBOLS, WEIGHT_SYMBOLS } from '@/lib/numbers/quantities';
-import { computeWeightStatistics } from '@/lib/weight/statistics';
+import { getProgramWeightChange } from '@/lib/program/weightChange';
 import { loadCurrentMeasurementDays } from '@/store/measurements';
 import { loadCurrentWeightEndpoints } from '@/store/weights';
 
@@ -20,7 +20,10 @@ export function CompletionStats({ workoutCount }: { workoutCount: number }): Rea
   if (weights.status === 'error') return <InlineError onRetry={weights.retry} />;
   if (days.status === 'error') return <InlineError onRetry={days.retry} />;
 
-  const weightChange = weights.status === 'ready' && computeWeightStatistics(weights.data, units)?.change;
+  const weightChange =
+    weights.status === 'ready' &&
+    days.status === 'ready' &&
+    getProgramWeightChange(weights.data, days.data, units)?.change;
   const overallChange = days.status === 'ready' && getOverallChange(days.data, units)?.change;
   const stats: Stat[] = [{ value: String(workoutCount), label: t('profile.completed.workouts') }];
   if (weightChange)

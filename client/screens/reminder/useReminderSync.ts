@@ -26,8 +26,11 @@ export function useReminderSync(): void {
       // The notification may be older than the last entry, so its text is not used.
       const { log } = stores.program.getState();
       const key = log && getProgress(log).nextWorkout?.key;
+      const { routes } = navigation.getState();
       // A second form for the same day could overwrite what the first one saves.
-      if (!key || navigation.getState().routes.some((route) => isLogOfDay(route, key))) return;
+      if (!key || routes.some((route) => isLogOfDay(route, key))) return;
+      // A workout saved during a restore would be in neither the safety backup nor the restored notebook.
+      if (routes.some(({ name }) => name === 'Restore')) return;
       // `push` keeps an open form and its input underneath, where `navigate` could reuse its screen.
       navigation.push('WorkoutLog', key);
     }

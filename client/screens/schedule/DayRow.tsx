@@ -15,20 +15,29 @@ import { getSession } from '@/lib/program/entryValues';
 import { formatWorkoutName, joinDetails } from '@/lib/program/names';
 import { getOpenWorkouts, type DayProgress, type ScheduledWorkout } from '@/lib/program/progress';
 import type { WorkoutEntry } from '@/lib/program/types';
+import type { Localization } from '@/store/environment';
 
-function EntrySummary({ entry }: { entry: WorkoutEntry }): ReactElement {
-  const { t, dates } = useLocalization();
+import { hasRatingOrNote, RATING_LINE_HEIGHT } from './scheduleRows';
+
+function formatEntry(entry: WorkoutEntry, { t, dates }: Localization): string {
+  return joinDetails([
+    dates.formatDate(entry.performedDate),
+    entry.status === 'skipped' && t('program.dayStates.skipped'),
+    entry.intensity && t(`program.intensities.${entry.intensity}`),
+  ]);
+}
+
+function EntrySummary({ entry, stacksRating }: { entry: WorkoutEntry; stacksRating: boolean }): ReactElement {
+  const localization = useLocalization();
   return (
     <Row wraps gap="none" style={styles.caption}>
-      <AppText variant="caption">
-        {joinDetails([
-          dates.formatDate(entry.performedDate),
-          entry.status === 'skipped' && t('program.dayStates.skipped'),
-          entry.intensity && t(`program.intensities.${entry.intensity}`),
-        ])}
-      </AppText>
-      {entry.difficulty !== null && <Stars count={entry.difficulty} />}
-      {entry.note !== '' && <Icon name="message-square" size={12} color="textSecondary" />}
+      <AppText variant="caption">{formatEntry(entry, localization)}</AppText>
+      {hasRatingOrNote(entry) && (
+        <Row style={[styles.rating, stacksRating && styles.stackedRating]}>
+          {entry.difficulty !== null && <Stars count={entry.difficulty} />}
+          {entry.note !== '' && <Icon name="message-square" size={12} color="textSecondary" />}
+        </Row>
+      )}
     </Row>
   );
 }
@@ -36,16 +45,30 @@ function EntrySummary({ entry }: { entry: WorkoutEntry }): ReactElement {
 interface DayRowProps {
   day: DayProgress;
   isNext: boolean;
+  stacksRating: boolean;
   minHeight: number;
 }
 
-export function DayRow({ day, isNext, minHeight }: DayRowProps): ReactElement {
-  const { t } = useLocalization();
+export function DayRow({ day, isNext, stacksRating, minHeight }: DayRowProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
   const navigation = useNavigation();
   const [firstWorkout] = [...getOpenWorkouts(day.workouts), ...day.workouts];
 
   function getName({ entry, scheduledName }: ScheduledWorkout): string {
     return formatWorkoutName(entry?.workoutName ?? scheduledName, t);
+  }
+
+  /** What the row shows for a logged workout, for screen readers. */
+  function describeEntry(workout: ScheduledWorkout): string | null {
+    const { entry } = workout;
+    if (!entry) return null;
+    return joinDetails([
+      day.workouts.length > 1 && getName(workout),
+      formatEntry(entry, localization),
+      entry.difficulty !== null && t('common.starCount', { count: entry.difficulty }),
+      entry.note !== '' && t('schedule.hasNote'),
+    ]);
   }
 
   return (
@@ -55,6 +78,7 @@ export function DayRow({ day, isNext, minHeight }: DayRowProps): ReactElement {
         ...day.workouts.map(getName),
         t(`program.dayStates.${day.state}`),
       ].join(', ')}
+      accessibilityHint={joinDetails(day.workouts.map(describeEntry))}
       onPress={() => firstWorkout && navigation.navigate('WorkoutLog', firstWorkout.key)}
       style={[styles.row, isNext && styles.next, { minHeight }]}
     >
@@ -73,7 +97,7 @@ export function DayRow({ day, isNext, minHeight }: DayRowProps): ReactElement {
                   {session && <AppText variant="caption">{`  ${t(`program.sessions.${session}`)}`}</AppText>}
                 </AppText>
               </Row>
-              {workout.entry && <EntrySummary entry={workout.entry} />}
+              {workout.entry && <EntrySummary entry={workout.entry} stacksRating={stacksRating} />}
             </Column>
           );
         })}
@@ -99,4 +123,6 @@ const styles = StyleSheet.create({
   next: { backgroundColor: colors.accentTint },
   number: { minWidth: 22, flexShrink: 0 },
   caption: { marginLeft: spacing.lg, columnGap: 6 },
+  rating: { gap: 6, height: RATING_LINE_HEIGHT },
+  stackedRating: { width: '100%' },
 });

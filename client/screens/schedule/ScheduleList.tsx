@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import { CardSegment } from '@/components/Card';
 import { useContentStyle } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useUi } from '@/components/UiContext';
-import { spacing } from '@/constants/theme';
+import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { getProgress } from '@/lib/program/progress';
 import { BLOCKS, getBlock, getWeekIndex } from '@/lib/program/schedules';
@@ -16,24 +16,38 @@ import type { ProgramLog } from '@/lib/program/types';
 import { DayRow } from './DayRow';
 import { createScheduleRows, getTopRowIndex, type ScheduleRow } from './scheduleRows';
 
+/** The narrowest window, at the default text size, that fits an entry's details on one line. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+/** The part of the window that earlier days may take above the day that the list scrolls to. */
+const LEADING_HEIGHT_FRACTION = 0.4;
+
 export function ScheduleList({ log }: { log: ProgramLog }): ReactElement {
   const { t } = useLocalization();
-  const { fontScale } = useUi();
+  const fontScale = Math.min(useUi().fontScale, MAX_FONT_SCALE);
+  const { width, height } = useWindowDimensions();
+  const stacksRating = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const maxLeadingHeight = (height * LEADING_HEIGHT_FRACTION) / fontScale;
   const contentStyle = useContentStyle();
   const listRef = useRef<FlatList<ScheduleRow>>(null);
   const { days, nextDay } = useMemo(() => getProgress(log), [log]);
-  const rows = useMemo(() => createScheduleRows(days, fontScale), [days, fontScale]);
+  const rows = useMemo(
+    () => createScheduleRows(days, { fontScale, stacksRating }),
+    [days, fontScale, stacksRating],
+  );
   const nextDayIndex = nextDay?.dayIndex ?? 1;
-  const [initialRowIndex] = useState(() => getTopRowIndex(rows, nextDayIndex));
+  const [initialRowIndex] = useState(() => getTopRowIndex(rows, nextDayIndex, maxLeadingHeight));
   const [visibleBlock, setVisibleBlock] = useState(() => getBlock(nextDayIndex));
   const blocks = BLOCKS.filter(({ firstDayIndex }) => firstDayIndex <= days.length);
 
   const scrollToDay = useCallback(
     (dayIndex: number) => {
       setVisibleBlock(getBlock(dayIndex));
-      listRef.current?.scrollToIndex({ index: getTopRowIndex(rows, dayIndex), animated: false });
+      listRef.current?.scrollToIndex({
+        index: getTopRowIndex(rows, dayIndex, maxLeadingHeight),
+        animated: false,
+      });
     },
-    [rows],
+    [rows, maxLeadingHeight],
   );
 
   // The tab stays mounted, so it follows the next day when that moves to another week.
@@ -66,7 +80,12 @@ export function ScheduleList({ log }: { log: ProgramLog }): ReactElement {
     const borderHeight = row.isLast ? 2 : 1;
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-        <DayRow day={row.day} isNext={row.day === nextDay} minHeight={row.height - borderHeight} />
+        <DayRow
+          day={row.day}
+          isNext={row.day === nextDay}
+          stacksRating={stacksRating}
+          minHeight={row.height - borderHeight}
+        />
       </CardSegment>
     );
   }

@@ -30,7 +30,6 @@ export function ProgramSetupScreen({ navigation }: RootScreenProps<'ProgramSetup
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const [chosenDayIndex, setChosenDayIndex] = useState(1);
   const [isStartAtOpen, setIsStartAtOpen] = useState(false);
-  const [isStarted, setIsStarted] = useState(false);
 
   const { dayCount, hasBonus } = SCHEDULE_OPTIONS[scheduleId];
   const firstDayIndex = chosenDayIndex <= dayCount ? chosenDayIndex : 1;
@@ -38,9 +37,10 @@ export function ProgramSetupScreen({ navigation }: RootScreenProps<'ProgramSetup
   const backfilledDayCount = firstDayIndex - 1;
 
   async function startChosenProgram(): Promise<void> {
+    // The button can receive a second tap while the screen slides away.
+    if (!navigation.isFocused()) return;
     await startProgram(stores, { scheduleId, bonus: hasBonus && isBonusOn, startDate, firstDayIndex });
     stores.services.haptics.playSuccess();
-    setIsStarted(true);
     navigation.popTo('Main', { screen: 'Profile' });
   }
 
@@ -62,11 +62,7 @@ export function ProgramSetupScreen({ navigation }: RootScreenProps<'ProgramSetup
               })}
             </AppText>
           )}
-          <Button
-            label={t('setup.start')}
-            isBusy={isRunning || isStarted}
-            onPress={() => runAction(startChosenProgram)}
-          />
+          <Button label={t('setup.start')} isBusy={isRunning} onPress={() => runAction(startChosenProgram)} />
         </>
       }
     >
@@ -99,7 +95,7 @@ export function ProgramSetupScreen({ navigation }: RootScreenProps<'ProgramSetup
         variant="link"
         size="small"
         icon="upload"
-        label={t('setup.restore')}
+        label={t('restore.link')}
         onPress={() => navigation.navigate('Restore')}
       />
       {isStartAtOpen && (

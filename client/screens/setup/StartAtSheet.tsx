@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { FieldError } from '@/components/fields/Field';
 import { NumberField } from '@/components/fields/NumberField';
 import { Sheet } from '@/components/Sheet';
 import { useLocalization } from '@/hooks/useStores';
@@ -38,10 +37,10 @@ export function StartAtSheet({ dayIndex, dayCount, onChange, onClose }: StartAtS
         unit={t('setup.startAt.unit', { dayCount })}
         rules={DAY_RULES}
         value={text}
+        error={isPastLastDay ? t('setup.startAt.pastLastDay', { dayCount }) : undefined}
         onChangeText={setText}
         onSubmitEditing={acceptDay}
       />
-      {isPastLastDay && <FieldError message={t('setup.startAt.pastLastDay', { dayCount })} />}
       <Button label={t('common.done')} isDisabled={value === null || isPastLastDay} onPress={acceptDay} />
     </Sheet>
   );

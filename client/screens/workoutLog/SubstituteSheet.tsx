@@ -17,6 +17,8 @@ import {
   WORKOUT_CATALOG,
 } from '@/lib/program/workoutCatalog';
 
+const CATALOG_NAMES = WORKOUT_CATALOG.map(({ name }) => name).sort((a, b) => a.localeCompare(b));
+
 interface SubstituteSheetProps {
   scheduledName: string;
   workoutName: string;
@@ -34,9 +36,7 @@ export function SubstituteSheet({
   const { t } = useLocalization();
   const [text, setText] = useState(findCatalogWorkout(workoutName) ? '' : workoutName);
   const typedName = normalizeWorkoutName(text);
-  const names = [...new Set([scheduledName, ...WORKOUT_CATALOG.map(({ name }) => name).sort()])].filter(
-    (name) => !isRest(name),
-  );
+  const names = [...new Set([scheduledName, ...CATALOG_NAMES])].filter((name) => !isRest(name));
 
   function acceptName(name: string): void {
     if (name === '') return;

@@ -12,6 +12,7 @@ import { Column } from '@/components/Layout';
 import { SaveButton } from '@/components/SaveButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLocalization } from '@/hooks/useStores';
 import { isSubstitute } from '@/lib/program/entryValues';
 import { formatWorkoutName } from '@/lib/program/names';
@@ -34,6 +35,7 @@ export function WorkoutLogForm({ day, workout, onSelectWorkout }: WorkoutLogForm
   const { t } = useLocalization();
   const { showMenu } = useFeedback();
   const form = useWorkoutLogForm(day, workout, onSelectWorkout);
+  const guardTap = useDoubleTapGuard();
   const [isSubstituteOpen, setIsSubstituteOpen] = useState(false);
   // The notices describe the entry as it was opened, so they hold still while the form closes.
   const [openedDay] = useState(day);
@@ -59,10 +61,15 @@ export function WorkoutLogForm({ day, workout, onSelectWorkout }: WorkoutLogForm
   return (
     <FormScreen
       title={t('program.day', { dayIndex: day.dayIndex })}
+      hasSeveralInputs={false}
       headerAction={<IconButton icon="more-horizontal" label={t('common.more')} onPress={openMenu} />}
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t('common.skip')} onPress={() => void form.skipWorkout()} />
+          <Button
+            variant="secondary"
+            label={t('common.skip')}
+            onPress={() => guardTap(() => void form.skipWorkout())}
+          />
           <SaveButton
             grows
             label={form.savesBoth ? t('workoutLog.saveBoth') : undefined}

@@ -84,6 +84,28 @@ describe('pickDirectory', () => {
     expect(Paths.cache.list()).toEqual([]);
   });
 
+  it('deletes the partial file, and no other, when the copy fails partway', async () => {
+    const directory = await pickDirectoryWithReport();
+    const backup = { directory: 'temporary', fileName: 'backup.zip' };
+    await files.writeFile(backup, 'complete');
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async () => {
+      createFile('file:///mock/document/Picked/backup.zip', 'comp');
+      throw new Error('No space left on device');
+    });
+    await expect(directory.copyFile(backup, 'backup.zip')).rejects.toThrow('No space left');
+    expect(await directory.listFileNames()).toEqual(['report.csv']);
+  });
+
+  it('keeps a file that another app added while the copy failed', async () => {
+    const directory = await pickDirectoryWithReport();
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async () => {
+      createFile('file:///mock/document/Picked/letter.txt', 'other');
+      throw new Error('No space left on device');
+    });
+    await expect(directory.copyFile(report, 'report-2.csv')).rejects.toThrow('No space left');
+    expect(await directory.listFileNames()).toEqual(['report.csv', 'letter.txt']);
+  });
+
   describePlatform('android', () => {
     it('lists display names when the URIs end in document IDs', async () => {
       const directory = await pickDirectoryWithReport();

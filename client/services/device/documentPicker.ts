@@ -41,10 +41,33 @@ async function copyIntoDirectory(
   }
 }
 
+/** An Android URI may not contain the name, so the file is identified as the directory's only new entry. */
+async function deletePartialCopy(
+  fileName: string,
+  directory: Directory,
+  earlierUris: ReadonlySet<string>,
+): Promise<void> {
+  const newEntries = directory.list().filter(({ uri }) => !earlierUris.has(uri));
+  if (newEntries.length === 1 && listExternalFileNames(directory).includes(fileName)) newEntries[0]?.delete();
+}
+
+/** A copy that fails partway leaves a truncated file, which the user could take for a backup. */
+async function copyOrCleanUp(source: FileLocation, fileName: string, directory: Directory): Promise<void> {
+  if (listExternalFileNames(directory).includes(fileName))
+    throw new Error(`A file with fileName ${fileName} already exists in the picked directory`);
+  const earlierUris = new Set(directory.list().map(({ uri }) => uri));
+  try {
+    await copyIntoDirectory(source, fileName, directory);
+  } catch (error) {
+    await Promise.allSettled([deletePartialCopy(fileName, directory, earlierUris)]);
+    throw error;
+  }
+}
+
 function createExternalDirectory(directory: Directory): ExternalDirectory {
   return {
     listFileNames: async () => listExternalFileNames(directory),
-    copyFile: (source, fileName) => copyIntoDirectory(source, fileName, directory),
+    copyFile: (source, fileName) => copyOrCleanUp(source, fileName, directory),
   };
 }
 

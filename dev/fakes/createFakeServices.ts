@@ -1,4 +1,4 @@
-import initSqlJs, { type SqlJsStatic } from 'sql.js';
+import initSqlJs from 'sql.js';
 
 import type { LocalDateTime } from '@/lib/dates/localDates';
 import type { DeviceLocale, Language } from '@/lib/settings/types';
@@ -6,7 +6,7 @@ import type { DateTimePicker, Services } from '@/services/types';
 
 import { createFakeClock, type ClockControls } from './clock';
 import { createFakeDocumentPicker, type DocumentPickerControls } from './documentPicker';
-import { createFaults, type FaultControls } from './faults';
+import { createFaults, type FaultControls, type Faults } from './faults';
 import { createFakeFiles, type FileControls } from './files';
 import { createFakeHaptics, type HapticsControls } from './haptics';
 import { createFakeImageResizer, type ImageResizerControls } from './imageResizer';
@@ -69,7 +69,16 @@ function createFakeIds(idPrefix: string): Services['ids'] {
   return { createId: () => `${idPrefix}-0000-4000-8000-${String(++idCount).padStart(12, '0')}` };
 }
 
-export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): FakeDevice {
+export interface DeviceWithoutSql {
+  services: Omit<Services, 'sql'>;
+  fakes: Omit<FakeControls, 'sql' | 'killProcess'>;
+}
+
+/** Needs no WebAssembly, so the benchmark can use it without a JIT. */
+export function createDeviceWithoutSql(
+  options: FakeOptions,
+  faults: Faults = createFaults(),
+): DeviceWithoutSql {
   deviceCount += 1;
   const {
     now = DEFAULT_NOW,
@@ -80,8 +89,6 @@ export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): Fake
     imageCodec = stubImageCodec,
   } = options;
 
-  const faults = createFaults();
-  const sql = createFakeSql(sqlJs, faults);
   const keyValueStorage = createFakeKeyValueStorage(faults);
   const clock = createFakeClock(now);
   const locale = createFakeLocale({ ...getUsLocale(language), ...options.locale });
@@ -105,7 +112,6 @@ export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): Fake
 
   return {
     services: {
-      sql: sql.service,
       keyValueStorage: keyValueStorage.service,
       clock: clock.service,
       ids: createFakeIds(idPrefix),
@@ -127,7 +133,6 @@ export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): Fake
     },
     fakes: {
       faults,
-      sql: sql.controls,
       keyValueStorage: keyValueStorage.controls,
       clock: clock.controls,
       locale: locale.controls,
@@ -141,16 +146,21 @@ export function createFakeDevice(sqlJs: SqlJsStatic, options: FakeOptions): Fake
       notifications: notifications.controls,
       haptics: haptics.controls,
       system: system.controls,
-      killProcess: () => {
-        sql.controls.closeConnection();
-        notifications.controls.removeListeners();
-        system.controls.removeListeners();
-      },
     },
   };
 }
 
 export async function createFakeServices(options: FakeOptions = {}): Promise<FakeDevice> {
   const { sqlWasmUrl } = options;
-  return createFakeDevice(await initSqlJs(sqlWasmUrl ? { locateFile: () => sqlWasmUrl } : {}), options);
+  const faults = createFaults();
+  const { services, fakes } = createDeviceWithoutSql(options, faults);
+  const sql = createFakeSql(await initSqlJs(sqlWasmUrl ? { locateFile: () => sqlWasmUrl } : {}), faults);
+
+  function killProcess(): void {
+    sql.controls.closeConnection();
+    fakes.notifications.removeListeners();
+    fakes.system.removeListeners();
+  }
+
+  return { services: { ...services, sql: sql.service }, fakes: { ...fakes, sql: sql.controls, killProcess } };
 }

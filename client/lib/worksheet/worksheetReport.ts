@@ -57,7 +57,11 @@ export function createWorksheetReport(
   const blankColumnCount = Math.min(VALUE_COLUMN_COUNT - sessions.length, MAX_BLANK_COLUMN_COUNT);
   const columns: TableColumn[] = [
     { type: 'text', label: t('worksheet.report.exercise') },
-    ...sessions.map(({ date }): TableColumn => ({ type: 'number', label: dates.formatDate(date) })),
+    ...sessions.map(({ date }): TableColumn => ({
+      type: 'number',
+      label: dates.formatDate(date),
+      detail: 'labeled',
+    })),
     ...Array<TableColumn>(blankColumnCount).fill({
       type: 'writeIn',
       label: BLANK_DATE_LABEL,

@@ -56,7 +56,7 @@ td.note { white-space: pre-wrap; overflow-wrap: anywhere; color: ${colors.textSe
 td.writeIn { height: 36px; border: 1px solid ${colors.skippedCell}; }
 .write-in th, .write-in td { padding-right: 10px; }
 .write-in td { vertical-align: middle; }
-.write-in tr:last-child td { border-bottom: 1px solid ${colors.skippedCell}; }
+.write-in { border-bottom: 1px solid ${colors.skippedCell}; }
 .group { break-after: avoid; }
 .group th { padding: 14px 0 5px; color: ${colors.accentText}; letter-spacing: 0.6px; text-transform: uppercase; }
 .checkbox { float: left; margin: 2px 8px 0 0; }

@@ -59,7 +59,7 @@ describe('figures', () => {
     await addDay(stores, '2026-12-05', { waist: 36, hips: 40 });
     await addDay(stores, '2027-01-08', { waist: 35, hips: 39 });
     expect(getSection(await getReport(stores, 'fitness'), 'statistics').caption).toBe(
-      'Overall change compares the totals of Dec 5 and Jan 8: waist, hips.',
+      'Overall change compares the totals of Dec 5, 2026 and Jan 8, 2027: waist, hips.',
     );
   });
 
@@ -175,6 +175,15 @@ describe('photos', () => {
     expect([photos.length, photos[0].fileName, photos.at(-1).fileName]).toEqual([24, '0a.jpg', '29a.jpg']);
     expect(caption).toBe('Showing 24 of 60 photos, spread from the first day to the latest.');
   });
+});
+
+it('says that its weight change comes from measurement days', async () => {
+  const { stores } = await createProgramStores();
+  await addDay(stores, '2026-12-05', { weight: 186 });
+  await addDay(stores, '2027-01-08', { weight: 181 });
+  expect(getSection(await getReport(stores, 'fitness'), 'statistics').caption).toContain(
+    'Weight comes from measurement days, not the diary.',
+  );
 });
 
 it('writes one CSV table with the days, the fit tests and the changes', async () => {

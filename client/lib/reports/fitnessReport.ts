@@ -51,13 +51,14 @@ function formatMetricLabel({ t, units }: ReportContext, metric: MeasurementMetri
 }
 
 function createStatistics({ t }: ReportContext, { overall, weight }: MeasurementChanges): StatisticsSection {
+  const overallCaption = overall?.caption ?? t('reports.fitness.overallMissing');
   return {
     type: 'statistics',
     statistics: [
       ...createChangeStatistics(t('reports.statistics.overallChange'), overall),
       ...createChangeStatistics(t('reports.statistics.weightChange'), weight),
     ],
-    caption: overall?.caption ?? t('reports.fitness.overallMissing'),
+    caption: weight ? `${overallCaption} ${t('reports.fitness.weightSource')}` : overallCaption,
   };
 }
 

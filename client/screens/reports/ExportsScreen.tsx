@@ -76,7 +76,7 @@ export function ExportsScreen(): ReactElement {
   async function confirmAndDelete(record: ExportRecord): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('exports.deleteTitle'),
-      message: t('exports.deleteMessage', { baseName: record.baseName }),
+      message: t('exports.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -41,10 +41,10 @@ function PhotoGrid({ photos }: { photos: ReportPhoto[] }): ReactElement {
   );
 }
 
-/** Rows of three, except that two or four figures stand in pairs. */
+/** The figures stand in pairs, unless there are exactly three. */
 function renderStatistics(statistics: Statistic[]): ReactElement | null {
   if (statistics.length === 0) return null;
-  return <StatRow stats={statistics} columnCount={[2, 4].includes(statistics.length) ? 2 : 3} />;
+  return <StatRow stats={statistics} columnCount={statistics.length === 3 ? 3 : 2} />;
 }
 
 function renderBody(section: ReportSection): ReactElement | ReactElement[] | null {

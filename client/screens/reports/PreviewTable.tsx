@@ -6,8 +6,10 @@ import { Column, Divider, Row } from '@/components/Layout';
 import { StateIcon } from '@/components/StateIcon';
 import { TableRow } from '@/components/TableRow';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/lib/program/names';
-import { type Checkbox, type TableColumn, type TableSection } from '@/lib/reports/model';
+import type { Checkbox, TableColumn, TableSection } from '@/lib/reports/model';
+
+/** The non-breaking space keeps the dot from starting a line. */
+const DETAIL_SEPARATOR = '\u00A0· ';
 
 interface RowTexts {
   label: string;
@@ -29,11 +31,9 @@ function splitCells(columns: readonly TableColumn[], cells: readonly string[]): 
   return {
     label,
     values,
-    details: joinDetails(
-      details.map((cell) =>
-        cell.detail === 'labeled' ? formatLabeledDetail(cell.label, cell.text) : cell.text,
-      ),
-    ),
+    details: details
+      .map((cell) => (cell.detail === 'labeled' ? formatLabeledDetail(cell.label, cell.text) : cell.text))
+      .join(DETAIL_SEPARATOR),
     note: allCells.find(({ type }) => type === 'note')?.text ?? '',
   };
 }

@@ -23,7 +23,6 @@ function renderContent(item: PreviewItem): ReactElement {
             {item.report.title}
           </AppText>
           <AppText color="textSecondary">{item.report.summary}</AppText>
-          <AppText variant="caption">{item.report.subtitle}</AppText>
         </Column>
       );
     case 'section':

@@ -36,7 +36,7 @@ export function ReportsScreen(): ReactElement {
   const loaded = query.status === 'ready' ? query.data : null;
   const report = loaded?.report ?? null;
   // After a change of selection, the previous report stays on screen unless the next one takes long.
-  const isWaiting = useIsProlonged(query.status === 'ready' && query.isStale);
+  const isWaiting = useIsProlonged(loaded !== null && loaded.selection !== selection);
   const { t } = localization;
 
   // The report on screen can belong to the previous selection, which may have included photos.

@@ -13,7 +13,8 @@ import type { WorksheetEditor } from '@/store/worksheetEditor';
 
 import { Stepper } from './Stepper';
 
-const EMPTY_VALUE = '–';
+/** A dash would look like a second minus button. */
+const EMPTY_VALUE = '0';
 
 interface SetInputsProps {
   draft: SetDraft;

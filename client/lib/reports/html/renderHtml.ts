@@ -28,6 +28,9 @@ type WorkCounter = (rowCount: number) => Promise<void>;
 /** The work between two yields to the event loop. Resizing one photo counts as one batch. */
 const BATCH_ROW_COUNT = 200;
 
+/** A table of up to half a page is not split between pages. */
+const MAX_SHORT_TABLE_ROW_COUNT = 15;
+
 const PAGE_TEMPLATE = `<!doctype html>
 <html lang="{{language}}">
 <head>
@@ -50,7 +53,7 @@ ${REPORT_STYLES}</style>
 </html>
 `;
 
-const SECTION_TEMPLATE = `<section class="type-{{type}}{{#startsPage}} starts-page{{/startsPage}}">
+const SECTION_TEMPLATE = `<section class="type-{{type}}{{#startsPage}} starts-page{{/startsPage}}{{#isShortTable}} short-table{{/isShortTable}}">
 {{#title}}<h2>{{.}}</h2>{{/title}}
 {{{bodyHtml}}}
 {{#caption}}<p class="caption">{{.}}</p>{{/caption}}
@@ -143,7 +146,8 @@ export async function renderHtml(report: Report, options: HtmlOptions): Promise<
     let rowHtml = '';
     for (const section of row) {
       const bodyHtml = await renderBody(section, options, countWork);
-      rowHtml += Mustache.render(SECTION_TEMPLATE, { ...section, bodyHtml });
+      const isShortTable = section.type === 'table' && section.rowCount <= MAX_SHORT_TABLE_ROW_COUNT;
+      rowHtml += Mustache.render(SECTION_TEMPLATE, { ...section, bodyHtml, isShortTable });
     }
     sectionsHtml += row.length > 1 ? `<div class="pair">${rowHtml}</div>` : rowHtml;
   }

@@ -24,7 +24,7 @@ section > .caption { margin-top: 6px; break-before: avoid; }
 section { margin-top: 22px; min-width: 0; }
 .pair > section, .pair + section, section.type-statistics { margin-top: 14px; }
 section.starts-page { break-before: page; }
-section.type-statistics, section.type-chart, section.type-bars, section.type-dayGrid { break-inside: avoid; }
+section.type-statistics, section.type-chart, section.type-bars, section.type-dayGrid, section.short-table { break-inside: avoid; }
 .pair { display: flex; gap: 28px; break-inside: avoid; }
 .pair > section { flex: 1 1 0; }
 .pair > section.type-chart { flex-grow: 1.7; }

@@ -38,8 +38,8 @@ function getOverall(
   const overall = getOverallChange(days, units);
   if (!overall) return null;
   const values = {
-    from: dates.formatDate(overall.first.date),
-    to: dates.formatDate(overall.latest.date),
+    from: dates.formatFullDate(overall.first.date),
+    to: dates.formatFullDate(overall.latest.date),
     fields: overall.fields.map((field) => t(`measurements.fields.${field}`).toLowerCase()).join(', '),
   };
   const hasAllFields = overall.fields.length === TAPE_FIELDS.length;

@@ -81,7 +81,7 @@ export function FormScreen({
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <Footer onHeightChange={setFooterHeight}>
           <KeyboardActions hasNext={hasSeveralInputs} />
           {footer}
         </Footer>

@@ -1,9 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+
+import { ToastClearance } from './feedback/ToastClearance';
 
 /** The tab bar already clears the home indicator, so a tab's own bottom inset is 0. */
 function useBottomInset(): number {
@@ -21,11 +24,27 @@ export function useContentStyle({ hasFooter = false }: { hasFooter?: boolean } =
   };
 }
 
+interface FooterProps {
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
 /** The pinned area that holds a screen's main action. */
-export function Footer({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+export function Footer({ children, onHeightChange }: FooterProps): ReactElement {
   const paddingBottom = spacing.md + useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  // The startup screens are outside the navigator.
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  const [height, setHeight] = useState(0);
+
+  function updateHeight({ nativeEvent }: LayoutChangeEvent): void {
+    setHeight(nativeEvent.layout.height);
+    onHeightChange?.(nativeEvent.layout.height);
+  }
+
   return (
-    <View onLayout={onLayout} style={[styles.footer, { paddingBottom }]}>
+    <View onLayout={updateHeight} style={[styles.footer, { paddingBottom }]}>
+      {isInNavigator && <ToastClearance height={tabBarHeight + height} />}
       {children}
     </View>
   );

@@ -36,7 +36,7 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
           variant={isHeader ? 'caption' : 'number'}
           align="right"
           maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-          style={[styles.value, isHeader ? styles.headerText : styles.valueText]}
+          style={[styles.value, isHeader ? [styles.headerText, styles.headerValue] : styles.valueText]}
         >
           {value}
         </AppText>
@@ -48,9 +48,10 @@ export function TableRow({ label, values, variant = 'body' }: TableRowProps): Re
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   ruled: { borderTopColor: colors.border, borderTopWidth: 1 },
-  labelColumn: { flex: 1.45 },
+  labelColumn: { flex: 1.45, minWidth: 92 },
   labelLine: { width: '100%' },
   value: { flex: 1 },
   valueText: { fontSize: 14 },
+  headerValue: { paddingLeft: spacing.xs },
   headerText: { fontFamily: fontFamilies.bodyStrong, fontSize: 12 },
 });

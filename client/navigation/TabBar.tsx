@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,8 +20,10 @@ const TAB_ICONS: Record<keyof MainTabParamList, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
     >

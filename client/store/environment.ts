@@ -51,15 +51,22 @@ function refreshToday(stores: Stores): void {
   if (today !== stores.environment.getState().today) stores.environment.setState({ today });
 }
 
+/** An update renders every screen and reloads localized queries, so it happens only on a change. */
+function refreshDeviceSettings({ environment, services }: Stores): void {
+  const deviceLocale = services.locale.getDeviceLocale();
+  const fontScale = services.system.getFontScale();
+  const state = environment.getState();
+  if (JSON.stringify(deviceLocale) !== JSON.stringify(state.deviceLocale))
+    environment.setState({ deviceLocale });
+  if (fontScale !== state.fontScale) environment.setState({ fontScale });
+}
+
 /** Keeps `today`, the device locale and the font scale current until the returned function is called. */
 export function watchEnvironment(stores: Stores): () => void {
   const intervalId = setInterval(() => refreshToday(stores), CLOCK_POLL_INTERVAL_MS);
   const unsubscribe = stores.services.system.subscribeToForeground(() => {
     refreshToday(stores);
-    stores.environment.setState({
-      deviceLocale: stores.services.locale.getDeviceLocale(),
-      fontScale: stores.services.system.getFontScale(),
-    });
+    refreshDeviceSettings(stores);
   });
   return () => {
     clearInterval(intervalId);

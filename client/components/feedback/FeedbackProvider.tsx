@@ -15,6 +15,7 @@ import { getErrorMessage } from '@/lib/errors/errorMessages';
 import { useUi } from '../UiContext';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 import { MenuSheet, type Menu } from './MenuSheet';
+import { SetToastClearanceContext } from './ToastClearance';
 import { ToastView, type Toast } from './ToastView';
 
 /** iOS refuses to present a picker, a share sheet or another overlay until the native modal is gone. */
@@ -42,6 +43,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const { t } = useTranslation();
   const { haptics } = useUi();
   const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
+  const [toastClearance, setToastClearance] = useState(0);
   const [overlay, setOverlay] = useState<ReactElement | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
 
@@ -79,8 +81,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && <ToastView key={toast.id} toast={toast} onHide={hideToast} />}
+      <SetToastClearanceContext value={setToastClearance}>{children}</SetToastClearanceContext>
+      {toast && <ToastView key={toast.id} toast={toast} clearance={toastClearance} onHide={hideToast} />}
       {overlay}
     </FeedbackContext>
   );

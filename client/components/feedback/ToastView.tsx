@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, minHeights, shadows, spacing } from '@/constants/theme';
+import { colors, shadows, spacing } from '@/constants/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -19,16 +19,18 @@ export interface Toast {
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-/** Clears the tab bar and a one-button footer. */
-const BOTTOM_CLEARANCE = 84;
+/** Clears the tab bar. */
+const MIN_CLEARANCE = 60;
 
 interface ToastViewProps {
   toast: Toast;
+  /** The height of the focused screen's footer and of what is under it, or 0. */
+  clearance: number;
   onHide: () => void;
 }
 
 /** Needs a new `key` for each toast, so that a repeated message is announced and timed again. */
-export function ToastView({ toast, onHide }: ToastViewProps): ReactElement {
+export function ToastView({ toast, clearance, onHide }: ToastViewProps): ReactElement {
   const { message, tone = 'success', action } = toast;
   const { bottom } = useSafeAreaInsets();
   const isError = tone === 'error';
@@ -42,9 +44,8 @@ export function ToastView({ toast, onHide }: ToastViewProps): ReactElement {
 
   return (
     <KeyboardStickyView
-      // With the keyboard open, the footer also holds Next and Done.
-      offset={{ opened: bottom - minHeights.touchTarget }}
-      style={[styles.position, { bottom: bottom + BOTTOM_CLEARANCE }]}
+      offset={{ opened: bottom }}
+      style={[styles.position, { bottom: Math.max(clearance, bottom + MIN_CLEARANCE) + spacing.sm }]}
     >
       <View role="alert" style={[styles.toast, !action && styles.transparentToTouch]}>
         <Icon

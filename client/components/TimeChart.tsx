@@ -14,6 +14,8 @@ const PLOT_BOTTOM = CHART_HEIGHT - 26;
 const VALUE_AXIS_WIDTH = 34;
 const MARKER_SIZE = 12;
 const CALLOUT_DURATION_MS = 5000;
+/** A larger callout would cover its own point, because the chart's height is fixed. */
+const MAX_CALLOUT_FONT_SCALE = 1.3;
 
 interface PointDescription {
   title: string;
@@ -46,8 +48,12 @@ function Callout({
       <View style={[styles.calloutRow, isPointHigh ? styles.belowPoint : styles.abovePoint]}>
         <View style={{ flexGrow: x }} />
         <View style={styles.callout}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption">{caption}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_CALLOUT_FONT_SCALE}>
+            {title}
+          </AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_CALLOUT_FONT_SCALE}>
+            {caption}
+          </AppText>
         </View>
         <View style={{ flexGrow: width - x }} />
       </View>

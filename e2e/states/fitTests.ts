@@ -4,6 +4,7 @@ import type { Translate } from '@/lib/settings/types';
 
 import { openTab, pressButton, waitForText } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
+import { switchToMetric } from '../support/units';
 
 async function openList(page: Page, t: Translate, expectedText: string): Promise<void> {
   await openTab(page, t('tabs.FocusPoints'));
@@ -51,6 +52,17 @@ export const states: ScreenState[] = [
       await page.getByRole('textbox', { name: t('fitTests.names.toeTouch') }).fill('-1.5');
       await page.getByRole('textbox', { name: t('fitTests.names.verticalLeap') }).fill('18,5');
       await waitForText(page, t('common.numberErrors.comma'));
+    },
+  },
+  { name: 'blank-entry', scenario: 'mid-program', open: openNewEntry },
+  {
+    name: 'other-units',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await switchToMetric(page, t);
+      await openList(page, t, t('fitTests.list.title'));
+      await pressButton(page, t('fitTests.list.resultCount', { filledCount: 9, count: 9 }));
+      await waitForText(page, t('fitTests.form.hint'));
     },
   },
   { name: 'row-menu', scenario: 'mid-program', open: openRowMenu },

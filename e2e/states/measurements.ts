@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/settings/types';
 
-import { openTab, pressButton } from '../support/navigation';
+import { openTab, pressButton, waitForText } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
+import { switchToMetric } from '../support/units';
 
 function openFocusPoints(page: Page, t: Translate): Promise<void> {
   return openTab(page, t('focusPoints.title'));
@@ -91,6 +92,23 @@ export const states: ScreenState[] = [
   },
   { name: 'saved-entry', scenario: 'mid-program', open: openLatestEntry },
   {
+    name: 'other-units',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await switchToMetric(page, t);
+      await openLatestEntry(page, t);
+    },
+  },
+  {
+    name: 'delete-entry',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openLatestEntry(page, t);
+      await pressButton(page, t('common.delete'));
+      await waitForText(page, t('measurements.delete.title'));
+    },
+  },
+  {
     name: 'camera-denied',
     scenario: 'day-1',
     cameraDenied: true,
@@ -102,6 +120,15 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'photo-menu', scenario: 'mid-program', open: openPhotoMenu },
+  {
+    name: 'remove-photo',
+    scenario: 'mid-program',
+    open: async (page, t) => {
+      await openPhotoMenu(page, t);
+      await pressButton(page, t('photos.remove.action'));
+      await waitForText(page, t('photos.remove.title'));
+    },
+  },
   {
     name: 'photo-viewer',
     scenario: 'mid-program',
@@ -117,6 +144,14 @@ export const states: ScreenState[] = [
     scenario: 'two-workouts',
     open: async (page, t) => {
       await saveWaistOnlyDay(page, t, '35.5');
+      await openComparison(page, t);
+    },
+  },
+  {
+    name: 'comparison-ten-years',
+    scenario: 'ten-years',
+    open: async (page, t) => {
+      await switchToMetric(page, t);
       await openComparison(page, t);
     },
   },

@@ -4,6 +4,7 @@ import type { Translate } from '@/lib/settings/types';
 
 import { openTab, pressButton, waitForText } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
+import { switchToMetric } from '../support/units';
 
 const NOTE_PREVIEW = /Slept well|Measurement day|Pizza night|Big family|First time/;
 
@@ -95,6 +96,14 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'edit-entry', ...diary, open: openEntry },
+  {
+    name: 'other-units',
+    ...diary,
+    open: async (page, t) => {
+      await switchToMetric(page, t);
+      await openEntry(page, t);
+    },
+  },
   {
     name: 'delete-entry',
     ...diary,

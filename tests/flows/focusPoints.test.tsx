@@ -38,6 +38,16 @@ describe('the Focus Points tab', () => {
     expect(screen.getByText(/^Take the same tape measurements on two days/)).toBeOnTheScreen();
   });
 
+  test('shows the first total as the starting point when there is one day', async () => {
+    await renderTab({ '2027-01-01': ALL_TAPE_VALUES });
+    expect(screen.getByRole('button', { name: 'Starting point' })).toHaveTextContent(/100\.0 in$/);
+  });
+
+  test('shows a field’s change when no two totals are comparable', async () => {
+    await renderTab({ '2027-01-01': ALL_TAPE_VALUES, '2027-01-05': { waist: 24 } });
+    expect(screen.getByRole('button', { name: /Waist$/ })).toHaveTextContent(/^−1\.0/);
+  });
+
   test('shows a day dated 2026-06-12 as Jun 12, with no total when it has no tape value', async () => {
     await renderTab({ '2026-06-12': { weight: 180 } });
     expect(screen.getByRole('button', { name: 'Jun 12' })).toHaveTextContent(/180\.0 lb\W*$/);

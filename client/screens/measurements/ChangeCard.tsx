@@ -10,68 +10,76 @@ import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { StatRow } from '@/components/StatRow';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { spacing } from '@/constants/theme';
 import { useLocalization, useUnits } from '@/hooks/useStores';
-import { getFieldChange, getOverallChange } from '@/lib/measurements/changes';
+import { getFieldChange } from '@/lib/measurements/changes';
 import { getUnitSymbol } from '@/lib/measurements/totals';
 import { TAPE_FIELDS, type MeasurementDay, type MeasurementMetric } from '@/lib/measurements/types';
 import { formatChange } from '@/lib/numbers/numberFormat';
 
-import { formatChangeSpan, formatPartialFields, NO_VALUE } from './measurementTexts';
+import { NO_VALUE } from './measurementTexts';
+import { formatTapeSummary } from './tapeSummary';
+
+const LARGE_TEXT_COLUMN_COUNT = 3;
 
 /** The overall, per-field and weight changes over all records. Each opens its chart. */
 export function ChangeCard({ boundaryDays }: { boundaryDays: readonly MeasurementDay[] }): ReactElement {
   const { t, dates } = useLocalization();
   const navigation = useNavigation();
   const units = useUnits();
-  const overallChange = getOverallChange(boundaryDays, units);
+  const isLargeText = useIsLargeText();
+  const { label, total, captions, fieldValues } = formatTapeSummary(boundaryDays, units, t, dates);
   const weightChange = getFieldChange(boundaryDays, 'weight', units);
-  const partialFields = overallChange && formatPartialFields(overallChange.fields, t);
 
   function openChart(field: MeasurementMetric): void {
     navigation.navigate('MeasurementChart', { field });
   }
 
-  const fieldStats = TAPE_FIELDS.map((field) => {
-    const fieldChange = getFieldChange(boundaryDays, field, units);
-    return {
-      value: fieldChange ? formatChange(fieldChange.change) : NO_VALUE,
-      label: t(`measurements.fields.${field}`),
-      onPress: () => openChart(field),
-    };
-  });
+  const fieldStats = TAPE_FIELDS.map((field, index) => ({
+    value: fieldValues[index] ?? NO_VALUE,
+    label: t(`measurements.fields.${field}`),
+    onPress: () => openChart(field),
+  }));
+  const compareButton = boundaryDays.length > 1 && (
+    <Button
+      variant="secondary"
+      size="small"
+      icon="columns"
+      label={t('comparison.title')}
+      onPress={() => navigation.navigate('Comparison')}
+    />
+  );
 
   return (
     <RowGroup>
-      <Column style={styles.overall}>
-        <Row wraps justify="space-between">
-          <Touchable onPress={() => openChart('total')} style={styles.figure}>
-            <AppText variant="label">{t('measurements.overallChange')}</AppText>
-            <Figure
-              variant="display"
-              value={overallChange ? formatChange(overallChange.change) : NO_VALUE}
-              unit={overallChange ? getUnitSymbol('total', units) : undefined}
-            />
-          </Touchable>
-          {boundaryDays.length > 1 && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="columns"
-              label={t('comparison.title')}
-              onPress={() => navigation.navigate('Comparison')}
-            />
-          )}
-        </Row>
-        <AppText variant="caption">
-          {overallChange
-            ? formatChangeSpan(overallChange, getUnitSymbol('total', units), dates)
-            : t('measurements.changeNeedsPair')}
-        </AppText>
-        {partialFields ? <AppText variant="caption">{partialFields}</AppText> : null}
+      <Column gap="md" style={styles.overall}>
+        <Column>
+          <Row wraps justify="space-between">
+            <Touchable onPress={() => openChart('total')} style={styles.figure}>
+              <AppText variant="label">{label}</AppText>
+              <Figure
+                variant="display"
+                value={total ?? NO_VALUE}
+                unit={total ? getUnitSymbol('total', units) : undefined}
+              />
+            </Touchable>
+            {!isLargeText && compareButton}
+          </Row>
+          {captions.map((caption) => (
+            <AppText key={caption} variant="caption">
+              {caption}
+            </AppText>
+          ))}
+        </Column>
+        {isLargeText && compareButton}
       </Column>
       <Column style={styles.fields}>
-        <StatRow size="compact" stats={fieldStats} />
+        <StatRow
+          size="compact"
+          stats={fieldStats}
+          columnCount={isLargeText ? LARGE_TEXT_COLUMN_COUNT : undefined}
+        />
       </Column>
       {weightChange && (
         <ListRow

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Layout';
-import { SaveButton } from '@/components/SaveButton';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/hooks/useStores';
 import { getDraftStatus, parseDraft } from '@/lib/measurements/draft';
@@ -20,7 +20,7 @@ interface MeasurementFooterProps {
   onSave: () => void;
 }
 
-/** The live total beside Save. */
+/** The live total beside Save, which has no room for the icon of `SaveButton`. */
 export function MeasurementFooter({ draft, isBusy, onSave }: MeasurementFooterProps): ReactElement {
   const { t } = useLocalization();
   const status = getDraftStatus(draft);
@@ -50,7 +50,13 @@ export function MeasurementFooter({ draft, isBusy, onSave }: MeasurementFooterPr
           </Column>
         )}
       </Column>
-      <SaveButton grows isDisabled={status !== 'valid'} isBusy={isBusy} onPress={onSave} />
+      <Button
+        grows
+        label={t('common.save')}
+        isDisabled={status !== 'valid'}
+        isBusy={isBusy}
+        onPress={onSave}
+      />
     </Row>
   );
 }

@@ -38,6 +38,7 @@ function DayTotal({ day, previousDay }: DayPair): ReactElement | null {
   );
 }
 
+/** Not a `ListRow`, whose trailing content cannot move under the title when the text is large. */
 export function MeasurementRow({ day, previousDay }: DayPair): ReactElement {
   const { t, dates } = useLocalization();
   const navigation = useNavigation();

@@ -45,7 +45,7 @@ function GoalButton({ status }: { status: WeightStatus }): ReactElement {
   const { units, weightGoal } = useSettings();
   const today = useToday();
 
-  function getLabel(): string {
+  function formatLabel(): string {
     if (!weightGoal) return t('weight.goal.set');
     const weight = formatWeight(getEntryWeight(weightGoal, units), units);
     const progress = getGoalProgress(weightGoal, status, units, today);
@@ -58,7 +58,7 @@ function GoalButton({ status }: { status: WeightStatus }): ReactElement {
     <Button
       variant="link"
       size="small"
-      label={getLabel()}
+      label={formatLabel()}
       onPress={() => navigation.navigate('WeightGoal')}
     />
   );

@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '@/lib/settings/types';
+
+import { pressButton } from './navigation';
+
+/** Starts and ends on Profile. */
+export async function switchToMetric(page: Page, t: Translate): Promise<void> {
+  await pressButton(page, t('settings.title'));
+  await page.getByRole('radio', { name: /kg/ }).click();
+  await pressButton(page, t('common.back'));
+}

@@ -45,6 +45,7 @@ interface ResultRowProps {
   row: FormRow;
   units: Units;
   previousFitTest: FitTest | null;
+  isLast: boolean;
   onChange: (row: FormRow) => void;
   onOpenMenu: () => void;
 }
@@ -53,6 +54,7 @@ export function ResultRow({
   row,
   units,
   previousFitTest,
+  isLast,
   onChange,
   onOpenMenu,
 }: ResultRowProps): ReactElement {
@@ -102,6 +104,7 @@ export function ResultRow({
         label={name}
         unit={formatTestUnit(definition.unit, units, t)}
         rules={getResultRules(definition)}
+        hasNextField={!isLast}
         value={row.text}
         onChangeText={(text) => onChange(applyTypedText(row, text))}
         renderRow={renderRow}

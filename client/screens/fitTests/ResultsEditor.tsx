@@ -91,6 +91,7 @@ export function ResultsEditor({ data, units, rows, onChange }: ResultsEditorProp
               row={row}
               units={units}
               previousFitTest={data.previousFitTest}
+              isLast={index === rows.length - 1}
               onChange={replaceRow}
               onOpenMenu={() => openRowMenu(row, index)}
             />

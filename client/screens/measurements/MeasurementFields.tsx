@@ -55,6 +55,7 @@ export function MeasurementFields({
     const previous = precedingDays.status === 'ready' && getReadings(precedingDays.data, name, units).at(-1);
     return (
       <NumberField
+        hasNextField
         label={t(`measurements.fields.${name}`)}
         unit={getUnitSymbol(name, units)}
         placeholder={

@@ -63,6 +63,7 @@ function GoalForm({ latestEntry }: { latestEntry: WeightEntry }): ReactElement {
 
   return (
     <FormScreen
+      hasSeveralInputs={false}
       title={t('weight.goal.title')}
       headerAction={
         savedGoal && (

@@ -33,6 +33,7 @@ const REFUSED_FILES: [name: string, content: string | Uint8Array, refusal: Refus
   ['no-date-column', 'Week,Weight\n1,68', { reason: 'noDateColumn' }],
   ['no-weight-column', 'Date,Steps\n2026-01-05,8200', { reason: 'noWeightColumn' }],
   ['several-weight-columns', 'Date,Weight,Weight', { reason: 'severalWeightColumns' }],
+  ['several-people', 'Date,User,kg\n2026-01-05,Sam,68\n2026-01-05,Alex,92', { reason: 'severalPeople' }],
   [
     'unclosed-quote',
     'Date,kg,Note\n2026-01-05,68,"a\n2026-01-06,68,',

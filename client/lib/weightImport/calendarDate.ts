@@ -5,6 +5,8 @@ import type { DateOrder } from './types';
 export type CalendarReadings = Record<DateOrder, LocalDate | null>;
 
 const MIN_YEAR = 1900;
+/** Some apps write 9999-12-31 for no date, which a time zone would move into a five-digit year. */
+const MAX_YEAR = 2999;
 /** As in POSIX, a two-digit year from 69 on belongs to the 1900s. */
 const TWO_DIGIT_YEAR_PIVOT = 69;
 
@@ -41,6 +43,7 @@ const COMPACT_FORMAT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST_FORMAT = compileFormat('(\\d{1,2})[./-](\\d{1,2})[./-](\\d{4})');
 /** Dashes are excluded, because 26-01-05 may also start with its year. */
 const SHORT_YEAR_FORMAT = compileFormat('(\\d{1,2})[./](\\d{1,2})[./](\\d{2})');
+const YEAR_AND_MONTH_NAME_FORMAT = compileFormat(`(\\d{4})${GAP}${MONTH_NAME}${GAP}${DAY}`);
 const DAY_AND_MONTH_NAME_FORMAT = compileFormat(`${DAY}${GAP}${MONTH_NAME}\\.?${GAP}${YEAR}`);
 const MONTH_NAME_AND_DAY_FORMAT = compileFormat(`${MONTH_NAME}${GAP}${DAY}${GAP}${YEAR}`);
 
@@ -56,7 +59,7 @@ function expandYear(yearText: string): number {
 
 function buildDate(yearText = '', month = 0, day = 0): LocalDate | null {
   const year = expandYear(yearText);
-  if (year < MIN_YEAR || month < 1 || month > 12 || day < 1) return null;
+  if (year < MIN_YEAR || year > MAX_YEAR || month < 1 || month > 12 || day < 1) return null;
   const isInMonth = Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
   return isInMonth ? `${year}-${padNumber(month)}-${padNumber(day)}` : null;
 }
@@ -64,6 +67,9 @@ function buildDate(yearText = '', month = 0, day = 0): LocalDate | null {
 function parseUnambiguousDate(text: string): LocalDate | null {
   const numeric = YEAR_FIRST_FORMAT.exec(text) ?? COMPACT_FORMAT.exec(text);
   if (numeric) return buildDate(numeric[1], Number(numeric[2]), Number(numeric[3]));
+
+  const yearFirst = YEAR_AND_MONTH_NAME_FORMAT.exec(text);
+  if (yearFirst) return buildDate(yearFirst[1], MONTH_NUMBERS.get(yearFirst[2] ?? ''), Number(yearFirst[3]));
 
   const dayFirst = DAY_AND_MONTH_NAME_FORMAT.exec(text);
   if (dayFirst) return buildDate(dayFirst[3], MONTH_NUMBERS.get(dayFirst[2] ?? ''), Number(dayFirst[1]));

@@ -11,8 +11,12 @@ export interface Columns {
   dateIndex: number;
   timeIndex: number | null;
   weightIndex: number;
+  /** True if the weight column holds grams, which are read as kilograms. */
+  isInGrams: boolean;
   unitIndex: number | null;
   noteIndex: number | null;
+  /** Set when each row names who was weighed, as a family's scale does. */
+  personIndex: number | null;
   /** Set when each row names its own measurement, and only some rows are body weights. */
   kindIndex: number | null;
   units: Units | null;
@@ -29,7 +33,7 @@ function findWeightColumn(headings: Heading[]): Pick<Columns, 'weightIndex' | 'k
   // In a lifting log, the weight beside the repetitions is the one on the bar.
   if (findIndex(headings, 'repetitions') !== null) return null;
 
-  const weightIndex = findIndex(headings, 'weight', 'unitAsWeight');
+  const weightIndex = findIndex(headings, 'weight', 'weightInGrams', 'unitAsWeight');
   if (weightIndex !== null) return { weightIndex, kindIndex: null };
 
   const kindIndex = findIndex(headings, 'measurementKind');
@@ -58,6 +62,8 @@ export function matchColumns(cells: string[]): { status: 'matched'; columns: Col
   }
 
   const timeIndex = findIndex(headings, 'time');
+  const weightHeading = headings[weightColumn.weightIndex];
+  const isInGrams = weightHeading?.role === 'weightInGrams';
   return {
     status: 'matched',
     columns: {
@@ -67,7 +73,9 @@ export function matchColumns(cells: string[]): { status: 'matched'; columns: Col
       timeIndex: timeIndex === dateIndex ? null : timeIndex,
       unitIndex: findIndex(headings, 'unit'),
       noteIndex: findIndex(headings, 'note'),
-      units: headings[weightColumn.weightIndex]?.units ?? null,
+      personIndex: findIndex(headings, 'person'),
+      isInGrams,
+      units: isInGrams ? 'metric' : (weightHeading?.units ?? null),
       dateOrder: headings[dateIndex]?.dateOrder ?? null,
     },
   };

@@ -9,9 +9,11 @@ export type ColumnRole =
   | 'day'
   | 'time'
   | 'weight'
+  | 'weightInGrams'
   | 'unitAsWeight'
   | 'unit'
   | 'note'
+  | 'person'
   | 'measurementKind'
   | 'measurementValue'
   | 'repetitions';
@@ -31,8 +33,10 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['day', /^(day|dia)$/],
   ['time', /^((start )?time|time day|hour|hora|tiempo)$/],
   ['weight', /^((body ?)?weight|(weight )?body mass|wt|weigh|peso( corporal)?|masa corporal|pesaje)$/],
+  ['weightInGrams', /^(weight|peso) (g|grams|gramos)$/],
   ['unit', /^((weight )?units?|unidad(es)?( peso| medida)?)$/],
   ['note', /^(notes?|comments?|remarks?|memo|notas?|comentarios?|observacion(es)?)$/],
+  ['person', /^((family )?members?|user|(user ?)?name|person|miembros?( familia)?|usuario|nombre|persona)$/],
   ['measurementKind', /^(metric|measure|type|medida|metrica|tipo)$/],
   ['measurementValue', /^(value|amount|valor|cantidad)$/],
   ['repetitions', /^(reps|repetitions|repeticiones)$/],

@@ -26,6 +26,8 @@ describe('a file as people save it', () => {
     ['reordered columns', 'NOTE,GOAL WEIGHT,KG,DAY,DATE\n"a, b",60,68.4,Monday,2026-01-05'],
     ['a row of units', 'Date,Weight,Note\n,(kg),\n2026-01-05,68.4,"a, b"'],
     ['a unit above the header', '#Units: kg\nDate,Weight,Note\n2026-01-05,68.4,"a, b"'],
+    ['the weight in grams', 'timestamp,weight grams,Note\n2026-01-05,68400,"a, b"'],
+    ['one person in every row', 'Time,Family Members,WEIGHT (kg),Note\n2026-01-05,Sam,68.4,"a, b"'],
     ['the weight in two units', 'Date,Weight (kg),Weight (lb),Note\n2026-01-05,68.4,150.8,"a, b"'],
   ])('gives the same entry with %s', async (_variation, text) => {
     expect(await resolveCsv(text)).toMatchObject({
@@ -63,6 +65,7 @@ describe('skipped rows', () => {
   it.each([
     [',,68,kg', 'missingDate', ''],
     ['Total,,68,kg', 'invalidDate', 'Total'],
+    ['9999-12-31T23:59-14:00,,68,kg', 'invalidDate', '9999-12-31T23:59-14:00'],
     ['2026-01-05,dawn,68,kg', 'invalidTime', 'dawn'],
     ['2027-01-11,,68,kg', 'futureDate', '2027-01-11'],
     ['2026-01-05,,n/a,kg', 'invalidWeight', 'n/a'],
@@ -139,6 +142,7 @@ describe('refusals', () => {
     ['noWeightColumn', 'Date,Goal weight,Weight trend\n2026-01-05,60,68'],
     ['noWeightColumn', 'Date,Exercise,Weight (kg),Reps\n2026-01-05,Squat,100,5'],
     ['severalWeightColumns', 'Ana,,Luis,\nDate,Weight,Date,Weight\n2026-01-05,60,2026-01-05,80'],
+    ['severalPeople', 'Time,Family Members,WEIGHT (kg)\n2026-01-05,Sam,68.4\n2026-01-05,Alex,92.2'],
   ])('gives %s for %j', async (reason, text) => {
     expect(await readRefusal(text)).toEqual({ reason });
   });

@@ -18,6 +18,10 @@ function decodeUtf8(bytes: Uint8Array): string | null {
   }
 }
 
+function hasSeveralPeople({ rows }: WeightFile): boolean {
+  return new Set(rows.map(({ person }) => person.toLowerCase()).filter((person) => person !== '')).size > 1;
+}
+
 /** Reads the weigh-ins of a CSV file. Any content gives a result or a refusal, never an exception. */
 export async function parseWeightFile(
   bytes: Uint8Array,
@@ -41,8 +45,6 @@ export async function parseWeightFile(
   const brokenRow = rows.find((row) => row.hasUnclosedQuote);
   if (brokenRow) return refuseFile({ reason: 'unclosedQuote', lineNumber: brokenRow.lineNumber });
 
-  return {
-    status: 'parsed',
-    file: await parseTableRows(rows.slice(rowIndex + 1), search.header, onProgress),
-  };
+  const file = await parseTableRows(rows.slice(rowIndex + 1), search.header, onProgress);
+  return hasSeveralPeople(file) ? refuseFile({ reason: 'severalPeople' }) : { status: 'parsed', file };
 }

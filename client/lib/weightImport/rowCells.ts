@@ -8,6 +8,7 @@ export interface RowCells {
   unit: string;
   note: string;
   kind: string;
+  person: string;
   /** True if the cells do not line up with the header, so that none of them can be trusted. */
   isMisaligned: boolean;
 }
@@ -43,6 +44,7 @@ export function selectRowCells(cells: string[], columns: Columns, delimiter: str
           .trim()
       : getCell(cells, columns.noteIndex),
     kind: getCell(cells, columns.kindIndex),
+    person: getCell(cells, columns.personIndex),
     isMisaligned: (hasExtraCells && !hasSplitNote) || (delimiter === ',' && hasSplitDecimal(cells, columns)),
   };
 }

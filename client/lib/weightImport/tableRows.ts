@@ -75,7 +75,10 @@ function parseTableRow(state: TableState, row: CsvRow): ParsedRow | SkippedRow |
 
   const kind = columns.kindIndex === null ? null : getKindHeading(state, cells.kind);
   if (kind !== null && kind.role !== 'weight') return null;
-  return parseWeighInRow(row.lineNumber, cells, dateCell, kind?.units ?? columns.units);
+  return parseWeighInRow(row.lineNumber, cells, dateCell, {
+    units: kind?.units ?? columns.units,
+    isInGrams: columns.isInGrams,
+  });
 }
 
 /** Reads the rows below `header`. */

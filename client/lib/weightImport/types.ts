@@ -18,7 +18,8 @@ export type Refusal =
         | 'noHeader'
         | 'noDateColumn'
         | 'noWeightColumn'
-        | 'severalWeightColumns';
+        | 'severalWeightColumns'
+        | 'severalPeople';
     }
   | { reason: 'unclosedQuote'; lineNumber: number };
 
@@ -59,6 +60,8 @@ interface RowValues {
 export interface ParsedRow extends RowValues {
   dateText: string;
   dateReadings: DateReadings;
+  /** Empty unless the file names who was weighed. */
+  person: string;
 }
 
 export interface ResolvedRow extends RowValues {

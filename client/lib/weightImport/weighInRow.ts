@@ -1,24 +1,24 @@
 import { MAX_NUMERIC_VALUE } from '@/constants/limits';
-import type { Units } from '@/lib/numbers/quantities';
 
 import { foldText, isBlankCell } from './cellText';
 import { parseClockTime } from './clockTime';
+import type { Columns } from './columns';
 import { toDateReadings, type DateCell } from './dateCell';
 import { parseNoteCell } from './noteCell';
 import type { RowCells } from './rowCells';
 import type { ParsedRow, SkippedRow } from './types';
 import { parseUnitCell, parseWeightCell } from './weightCell';
 
-/** Returns null if the row holds no weight. The unit nearest to the number overrides `defaultUnits`. */
+/** Returns null if the row holds no weight. The unit nearest to the number overrides the column's. */
 export function parseWeighInRow(
   lineNumber: number,
   cells: RowCells,
   dateCell: DateCell | null,
-  defaultUnits: Units | null,
+  column: Pick<Columns, 'units' | 'isInGrams'>,
 ): ParsedRow | SkippedRow | null {
   if (isBlankCell(cells.weight)) return null;
 
-  const weightCell = parseWeightCell(cells.weight);
+  const weightCell = parseWeightCell(cells.weight, column.isInGrams);
   if (weightCell === null) return { lineNumber, reason: 'invalidWeight', text: cells.weight };
   const { weight, decimalCount } = weightCell;
   if (weight === 0) return null;
@@ -45,8 +45,9 @@ export function parseWeighInRow(
     dateReadings: toDateReadings(dateCell.date, clockTime),
     weight,
     decimalCount,
-    units: weightCell.units ?? rowUnits ?? defaultUnits,
+    units: weightCell.units ?? rowUnits ?? column.units,
     note,
     isNoteShortened,
+    person: cells.person,
   };
 }

@@ -4,6 +4,8 @@ import type { Units } from '@/lib/numbers/quantities';
 import { foldText } from './cellText';
 
 const MAX_DECIMAL_COUNT = 2;
+/** A gram is 1e-3 kilograms. */
+const GRAM_EXPONENT = -3;
 
 const POUND_PATTERN = /^(lbs?|pounds?|libras?)$/;
 const KILOGRAM_PATTERN = /^(kgs?|kilos?|kilogram(me|o)?s?)$/;
@@ -30,16 +32,16 @@ export function parseUnitCell(cell: string): Units | null {
 }
 
 /** Reads "81.35", "68,4" or "203.4 lbs". Returns null for any other text. */
-export function parseWeightCell(cell: string): WeightCell | null {
+export function parseWeightCell(cell: string, isInGrams = false): WeightCell | null {
   const text = foldText(cell);
   const match = WEIGHT_PATTERN.exec(text);
   if (match === null || THOUSANDS_PATTERN.test(text)) return null;
 
   const fraction = match[2] ?? '';
-  const exponent = Number(match[3] ?? 0);
+  const exponent = Number(match[3] ?? 0) + (isInGrams ? GRAM_EXPONENT : 0);
   const unitWord = match[4] ?? '';
   const units = unitWord === '' ? null : getUnitsOfWord(unitWord);
-  if (unitWord !== '' && units === null) return null;
+  if (unitWord !== '' && (units === null || isInGrams)) return null;
 
   return {
     weight: roundToDecimals(Number(`${match[1]}.${fraction}e${exponent}`), MAX_DECIMAL_COUNT),

@@ -9,6 +9,7 @@ import type { LastBackup, Settings } from '@/lib/settings/types';
 import type { FileLocation } from '@/services/files';
 
 import { deleteTemporaryArchives } from './backupFiles';
+import { loadSuggestionKey } from './backupPrompt';
 import { getLocalNow, getToday } from './environment';
 import { discardFiles } from './files';
 import { markChanged } from './revisions';
@@ -81,7 +82,7 @@ async function deliverBackup(
   reportProgress: ReportProgress,
 ): Promise<BackupResult> {
   await deleteTemporaryArchives(stores);
-  const lastBackup = { date: getToday(stores), method };
+  const lastBackup = { date: getToday(stores), method, suggestionKey: await loadSuggestionKey(stores) };
   const usedFileNames = await loadUsedFileNames(stores);
   const fileName = getBackupFileName(lastBackup.date, [...usedFileNames, ...existingFileNames]);
   const file = { directory: 'temporary', fileName } as const;

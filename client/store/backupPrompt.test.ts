@@ -1,10 +1,13 @@
 import { ignoreProgress } from '../../tests/backup/archives';
-import { seedNotebook } from '../../tests/backup/notebooks';
+import { restoreBackupBytes, saveBackupBytes, seedNotebook } from '../../tests/backup/notebooks';
 import { createSampleNotebook } from '../../tests/backup/sampleNotebook';
+import { addDay } from '../../tests/support/measurementDays';
 import { createTestStores } from '../../tests/support/testStores';
 import { shareBackup } from './backup';
 import { loadBackupSuggestion } from './backupPrompt';
+import { getCurrentProgramId } from './programs';
 import { dismissPrompt } from './prompts';
+import { saveWorkouts, undoWorkout } from './workoutEntries';
 
 /** The day 1 check-in was recorded on 2026-12-01, and there is no backup. */
 async function createCheckedInStores(editNotebook = (_notebook) => {}) {
@@ -49,12 +52,26 @@ test('a backup is suggested at completion', async () => {
   expect(await loadBackupSuggestion(stores)).toMatchObject({ kind: 'completion' });
 });
 
-test('a backup from before the check-in does not end the suggestion', async () => {
-  const stores = await createCheckedInStores(({ settings }) => {
-    settings.lastBackup = { date: '2026-11-20', method: 'saved' };
-  });
+test('a backup from earlier on the day of a check-in does not hide the suggestion', async () => {
+  const { stores } = await createTestStores();
+  await shareBackup(stores, ignoreProgress);
 
-  expect(await loadBackupSuggestion(stores)).not.toBeNull();
+  await addDay(stores, '2027-01-10', { waist: 36 });
+  await dismissPrompt(stores, getCurrentProgramId(stores), 'checkIn-1');
+
+  expect(await loadBackupSuggestion(stores)).toMatchObject({ kind: 'checkIn' });
+});
+
+test('a backup from before the last workout was logged does not hide the suggestion', async () => {
+  const { stores } = await createTestStores({ scenario: 'completed' });
+  const { id, programId, dayIndex, workoutIndex, ...values } = stores.program.getState().log.entries.at(-1);
+  const key = { programId, dayIndex, workoutIndex };
+  await undoWorkout(stores, key);
+  await shareBackup(stores, ignoreProgress);
+
+  await saveWorkouts(stores, [{ key, values }]);
+
+  expect(await loadBackupSuggestion(stores)).toMatchObject({ kind: 'completion' });
 });
 
 test('a new backup ends the suggestion', async () => {
@@ -63,4 +80,13 @@ test('a new backup ends the suggestion', async () => {
   await shareBackup(stores, ignoreProgress);
 
   expect(await loadBackupSuggestion(stores)).toBeNull();
+});
+
+test('nothing is suggested on a phone that has just restored the backup', async () => {
+  const bytes = await saveBackupBytes(await createTestStores({ scenario: 'completed' }));
+  const newPhone = await createTestStores({ scenario: 'no-program' });
+
+  await restoreBackupBytes(newPhone, bytes);
+
+  expect(await loadBackupSuggestion(newPhone.stores)).toBeNull();
 });

@@ -29,7 +29,7 @@ export function createSampleNotebook(): Notebook {
       reminderTime: '06:30',
       vibrate: false,
       weightGoal: { weight: 78, units: 'metric', direction: 'down' },
-      lastBackup: { date: '2026-12-03', method: 'saved' },
+      lastBackup: { date: '2026-12-03', method: 'saved', suggestionKey: 'lean/backup-checkIn-1' },
     },
     records: {
       programs: [

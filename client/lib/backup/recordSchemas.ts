@@ -39,7 +39,9 @@ export const SETTINGS_SCHEMA: v.GenericSchema<Settings> = v.object({
   reminderTime: localTime,
   vibrate: v.boolean(),
   weightGoal: v.nullable(v.object({ weight: positiveValue, units, direction: v.picklist(['down', 'up']) })),
-  lastBackup: v.nullable(v.object({ date: localDate, method: v.picklist(['saved', 'shared']) })),
+  lastBackup: v.nullable(
+    v.object({ date: localDate, method: v.picklist(['saved', 'shared']), suggestionKey: v.nullable(id) }),
+  ),
 });
 
 const ROW_SCHEMAS: { [Name in TableName]: v.GenericSchema<Rows[Name]> } = {

@@ -22,6 +22,8 @@ export interface LastBackup {
   date: LocalDate;
   /** A share sheet does not report its outcome, so a shared backup is not known to be saved. */
   method: 'saved' | 'shared';
+  /** The backup suggestion that was due, and that this backup ends. Dates cannot tell, since records can be backdated. */
+  suggestionKey: string | null;
 }
 
 /** The settings that are stored in SQLite. */

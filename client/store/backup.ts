@@ -1,10 +1,10 @@
 import { selectNotebookSummary, selectRecords } from '@/database/repositories/notebook';
 import { selectSettings } from '@/database/repositories/settings';
+import { scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import { writeArchive } from '@/lib/backup/archiveWriter';
 import { ArchiveError, SafetyBackupError } from '@/lib/backup/errors';
 import { getBackupFileName, getSafetyBackupFileName } from '@/lib/backup/fileNames';
 import type { Notebook, NotebookSummary } from '@/lib/backup/notebook';
-import { scaleProgress, type ReportProgress } from '@/lib/backup/progress';
 import type { LastBackup, Settings } from '@/lib/settings/types';
 import type { FileLocation } from '@/services/files';
 

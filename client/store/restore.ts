@@ -1,8 +1,8 @@
 import { selectPhotoFileNames } from '@/database/repositories/measurementDays';
 import { replaceNotebook } from '@/database/repositories/notebook';
 import { insertScheduleDays } from '@/database/repositories/scheduleDays';
+import { createStepCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import { hasRecords, type Notebook } from '@/lib/backup/notebook';
-import { createStepCounter, scaleProgress, type ReportProgress } from '@/lib/backup/progress';
 import { readZipEntry } from '@/lib/backup/zipReader';
 import type { ScheduleDay } from '@/lib/program/types';
 

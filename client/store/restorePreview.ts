@@ -1,8 +1,8 @@
+import type { ReportProgress } from '@/lib/async/progress';
 import { readArchive, type Archive } from '@/lib/backup/archiveReader';
 import { RESTORE_COPY_FILE_NAME } from '@/lib/backup/fileNames';
 import { assertArchiveSize } from '@/lib/backup/limits';
 import type { NotebookSummary } from '@/lib/backup/notebook';
-import type { ReportProgress } from '@/lib/backup/progress';
 import { summarizeRecords } from '@/lib/backup/summary';
 import type { FileLocation } from '@/services/files';
 

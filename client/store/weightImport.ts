@@ -1,9 +1,9 @@
 import type { QueryRunner } from '@/database/database';
 import { insertWeightEntries, selectWeightEntries } from '@/database/repositories/weightEntries';
-import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
+import { forEachInBatches } from '@/lib/async/batches';
+import type { ReportProgress } from '@/lib/async/progress';
 import { getDatePart, type DateRange } from '@/lib/dates/localDates';
 import type { WeightEntry } from '@/lib/weight/types';
-import { forEachInBatches } from '@/lib/weightImport/batches';
 import { partitionDuplicates, type PartitionedRows } from '@/lib/weightImport/duplicates';
 import { MAX_FILE_BYTE_COUNT } from '@/lib/weightImport/limits';
 import { parseWeightFile, refuseFile, type ParseResult } from '@/lib/weightImport/parseWeightFile';
@@ -11,7 +11,7 @@ import { listOpenQuestions, listQuestions } from '@/lib/weightImport/questions';
 import { resolveRows } from '@/lib/weightImport/resolveRows';
 import type {
   Answers,
-  ProgressListener,
+  
   ResolvedRow,
   SkippedRow,
   WeightFile,
@@ -23,7 +23,6 @@ import { commitChange } from './revisions';
 import type { Stores } from './stores';
 
 const STAGED_FILE: FileLocation = { directory: 'temporary', fileName: 'weight-import.csv' };
-const PROGRESS_ROW_COUNT = 1000;
 
 export interface ImportPreview extends PartitionedRows {
   skippedRows: SkippedRow[];
@@ -51,10 +50,10 @@ async function readDocumentBytes(
 export async function readWeightDocument(
   stores: Stores,
   document: PickedDocument,
-  onProgress?: ProgressListener,
+  reportProgress?: ReportProgress,
 ): Promise<ParseResult> {
   if ((document.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return refuseFile({ reason: 'tooLarge' });
-  return parseWeightFile(await readDocumentBytes(stores, document), onProgress);
+  return parseWeightFile(await readDocumentBytes(stores, document), reportProgress);
 }
 
 function getDateRange(rows: ResolvedRow[]): DateRange | null {
@@ -101,7 +100,7 @@ export async function importWeights(
   stores: Stores,
   file: WeightFile,
   answers: Answers,
-  onProgress?: ProgressListener,
+  reportProgress?: ReportProgress,
 ): Promise<string[]> {
   const openQuestions = listOpenQuestions(listQuestions(file), answers);
   if (openQuestions.length > 0) throw new Error(`Unanswered import questions: ${openQuestions.join(', ')}`);
@@ -109,11 +108,7 @@ export async function importWeights(
   return commitChange(stores, ['weights'], async (runner) => {
     const { newRows } = await readPreview(stores, runner, file, answers);
     const entries = await createEntries(stores, newRows);
-    await insertWeightEntries(runner, entries, async (insertedRowCount) => {
-      if (insertedRowCount % PROGRESS_ROW_COUNT !== 0) return;
-      onProgress?.(insertedRowCount / entries.length);
-      await yieldToEventLoop();
-    });
+    await insertWeightEntries(runner, entries, (insertedRowCount) => reportProgress?.(insertedRowCount / entries.length));
     return entries.map(({ id }) => id);
   });
 }

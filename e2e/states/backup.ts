@@ -143,6 +143,17 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'restore-progress',
+    scenario: 'day-1',
+    open: async (page, t) => {
+      await pickArchive(page, t);
+      await pressButton(page, t('restore.action'));
+      await page.evaluate(() => void window.preview?.fakes.faults.pauseWrites());
+      await pressDialogButton(page, t('restore.confirmations.replace.action'));
+      await waitForText(page, t('restore.restoring'));
+    },
+  },
+  {
     name: 'restore-failed',
     scenario: 'mid-program',
     open: async (page, t) => {

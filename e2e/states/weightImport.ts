@@ -90,7 +90,7 @@ const openersByName: Record<string, ScreenState['open']> = {
     await openImport(page, t);
     await pauseWrites(page);
     await pickFile(page, t, CLEAN_FILE);
-    await waitForText(page, t('weightImport.reading.title'));
+    await waitForText(page, t('weightImport.reading'));
   },
   'read-failure': async (page, t) => {
     await openImport(page, t);
@@ -152,6 +152,13 @@ const openersByName: Record<string, ScreenState['open']> = {
     await pauseWrites(page);
     await pressImport(page, t);
     await waitForText(page, t('weightImport.importing'));
+  },
+  'import-failed': async (page, t) => {
+    await openFile(page, t, CLEAN_FILE);
+    await waitForText(page, t('weightImport.sections.new'));
+    await page.evaluate(() => window.preview?.fakes.faults.setStorageFull(true));
+    await pressImport(page, t);
+    await waitForText(page, t('errors.storageFull'));
   },
   imported: importCleanFile,
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { editBackup, VERSION_1_BACKUP } from '../backup/archives';
 import { dumpTables, readPhotos, seedNotebook } from '../backup/notebooks';
@@ -87,6 +87,19 @@ describe('backup', () => {
     expect(app.fakes.sharing.sharedFiles).toEqual([]);
   });
 
+  test('a failure is shown when Back was pressed too late to cancel', async () => {
+    const app = await openBackup();
+    let failSharing;
+    app.services.sharing.shareFile = () => new Promise((_resolve, reject) => (failSharing = reject));
+    await pressButton(app, 'Share');
+    await waitFor(() => expect(failSharing).toBeDefined());
+
+    await pressButton(app, 'Back');
+    failSharing(new Error('Injected share sheet failure'));
+
+    expect(await screen.findByText('The backup didn’t finish')).toBeOnTheScreen();
+  });
+
   test('full storage is named as the cause', async () => {
     const app = await openBackup();
     app.fakes.faults.setStorageFull(true);
@@ -138,6 +151,31 @@ describe('restore', () => {
 
     expect(dumpStorage(app.fakes)).toEqual(before);
     expect(app.fakes.files.getFileNames('temporary')).toEqual([]);
+  });
+
+  test('leaving during the restore cancels it and returns to the review', async () => {
+    const app = await openRestore(VERSION_1_BACKUP);
+    await screen.findByText('This phone');
+    const before = dumpStorage(app.fakes);
+    const resumeWrites = app.fakes.faults.pauseWrites();
+    await replaceNotebook(app);
+
+    await pressButton(app, 'Close');
+    resumeWrites();
+
+    expect(await screen.findByText('This phone')).toBeOnTheScreen();
+    expect(dumpStorage(app.fakes)).toEqual(before);
+  });
+
+  test('a notification tap during the restore opens no workout', async () => {
+    const app = await openRestore(VERSION_1_BACKUP);
+    await screen.findByText('This phone');
+    app.fakes.faults.pauseWrites();
+    await replaceNotebook(app);
+
+    await app.tapNotification();
+
+    expect(screen.getByRole('progressbar', { name: 'Restoring your notebook' })).toBeOnTheScreen();
   });
 
   test('a refused archive shows its own message', async () => {

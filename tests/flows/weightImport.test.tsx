@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { dumpStorage } from '../support/storageDump';
 
 const CSV = 'Date,Weight (lb)\n2027-01-08 07:05,180.4\n2027-01-09 07:05,179.8';
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await app.settle();
-}
 
 async function openImport() {
   const app = await renderApp();
@@ -43,7 +39,7 @@ describe('weight import', () => {
     await pressButton(app, 'Import 2 entries');
     await pressButton(app, 'Done');
     await pressButton(app, 'Back');
-    await app.user.press(screen.getByRole('tab', { name: 'Weight Diary' }));
+    await openTab(app, 'Weight Diary');
 
     expect(await screen.findAllByText(/179\.8/)).not.toHaveLength(0);
   });
@@ -154,14 +150,27 @@ describe('weight import', () => {
     expect(screen.getByRole('radio', { name: 'kg' })).toBeChecked();
   });
 
-  it('stays open when Close is pressed during the import', async () => {
+  it.each(['Cancel', 'Close'])('returns to the review with nothing added on %s during the import', async (name) => {
     const app = await openFile(CSV);
+    const dumpBeforeImport = dumpStorage(app.fakes);
     const resumeWrites = app.fakes.faults.pauseWrites();
     await pressButton(app, 'Import 2 entries');
 
-    await pressButton(app, 'Close');
+    await pressButton(app, name);
     resumeWrites();
 
-    expect(await screen.findByText('2 entries imported')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Import 2 entries' })).toBeEnabled();
+    expect(dumpStorage(app.fakes)).toEqual(dumpBeforeImport);
+  });
+
+  it('returns to the first step on Cancel while the file is read', async () => {
+    const app = await openImport();
+    const resumeWrites = app.fakes.faults.pauseWrites();
+    await chooseFile(app, CSV);
+
+    await pressButton(app, 'Cancel');
+    resumeWrites();
+
+    expect(await screen.findByText('Bring your weigh-ins with you')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { count, max, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { ReportProgress } from '@/lib/async/progress';
 import {
   collectRecords,
   TABLE_NAMES,
@@ -10,7 +11,6 @@ import {
   type Rows,
   type TableName,
 } from '@/lib/backup/notebook';
-import type { ReportProgress } from '@/lib/backup/progress';
 import { getDatePart } from '@/lib/dates/localDates';
 
 import type { QueryRunner } from '../database';

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { createStepCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import type { LocalDateTime } from '@/lib/dates/localDates';
 
 import { indexArchiveEntries } from './archiveEntries';
@@ -24,7 +25,6 @@ import {
   type Rows,
   type TableName,
 } from './notebook';
-import { createStepCounter, scaleProgress, type ReportProgress } from './progress';
 import { assertIntegrity } from './recordIntegrity';
 import { parseRecord, parseRows } from './recordSchemas';
 import { listZipEntries, readZipEntry, type ByteSource, type ZipEntry } from './zipReader';

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { createStepCounter, scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import { toLocalDateTime } from '@/lib/dates/localDates';
 
 import {
@@ -14,7 +15,6 @@ import {
 } from './archiveLayout';
 import { assertArchiveSize, createEntryCounter, type EntryKind } from './limits';
 import { listPhotoFileNames, TABLE_NAMES, type Notebook } from './notebook';
-import { createStepCounter, scaleProgress, type ReportProgress } from './progress';
 import { assertIntegrity } from './recordIntegrity';
 import { parseRecord, parseRows } from './recordSchemas';
 import { createZipWriter, type AppendBytes } from './zipWriter';

@@ -1,12 +1,12 @@
+import { forEachInBatches } from '@/lib/async/batches';
+import { scaleProgress, type ReportProgress } from '@/lib/async/progress';
 import type { Program, WorkoutKey } from '@/lib/program/types';
 
 import scheduleDays from '../../../assets/data/schedules.json';
 import { ArchiveError } from './errors';
 import { listPhotoFileNames, TABLE_NAMES, type Records, type Rows, type TableName } from './notebook';
-import { createStepCounter, type ReportProgress } from './progress';
 
 const PHOTO_FILE_NAME_PATTERN = /^[\w-]+\.jpg$/;
-const ROWS_PER_STEP = 5000;
 
 type RowRules = { [Name in TableName]: (row: Rows[Name]) => boolean };
 
@@ -74,21 +74,19 @@ export async function assertIntegrity(records: Records, reportProgress: ReportPr
   if (unsafeName !== undefined) throw new ArchiveError('unsafeName', `Photo file name is ${unsafeName}`);
 
   const rules = createRowRules(records.programs);
-  const completeStep = createStepCounter(
-    reportProgress,
-    TABLE_NAMES.reduce((count, table) => count + Math.ceil(records[table].length / ROWS_PER_STEP), 0),
-  );
 
-  async function assertTable<Name extends TableName>(table: Name): Promise<void> {
-    const rows: Rows[Name][] = records[table];
-    for (const [index, row] of rows.entries()) {
-      if (index % ROWS_PER_STEP === 0) await completeStep();
-      if (!rules[table](row)) {
-        const message = `${table}[${index}] has a duplicate key or an unresolved reference`;
-        throw new ArchiveError('invalidRecord', message, { table, index });
-      }
+  function assertTable<Name extends TableName>(table: Name, reportTableProgress: ReportProgress): Promise<void> {
+    function assertRow(row: Rows[Name], index: number): void {
+      if (rules[table](row)) return;
+      const message = `${table}[${index}] has a duplicate key or an unresolved reference`;
+      throw new ArchiveError('invalidRecord', message, { table, index });
     }
+    return forEachInBatches<Rows[Name]>(records[table], assertRow, reportTableProgress);
   }
 
-  for (const table of TABLE_NAMES) await assertTable(table);
+  const tableCount = TABLE_NAMES.length;
+  for (const [index, table] of TABLE_NAMES.entries()) {
+    await assertTable(table, scaleProgress(reportProgress, index / tableCount, (index + 1) / tableCount));
+  }
+  await reportProgress(1);
 }

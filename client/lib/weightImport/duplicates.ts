@@ -1,8 +1,8 @@
+import { forEachInBatches } from '@/lib/async/batches';
 import { roundToDecimals } from '@/lib/numbers/numberFormat';
 import { convertWeight } from '@/lib/numbers/quantities';
 import type { WeightEntry } from '@/lib/weight/types';
 
-import { forEachInBatches } from './batches';
 import type { ResolvedRow } from './types';
 
 type StoredWeight = Pick<WeightEntry, 'recordedAt' | 'weight' | 'units'>;

@@ -1,8 +1,10 @@
+import type { ReportProgress } from '@/lib/async/progress';
+
 import { normalizeLineEndings, splitCsvRows } from './csvRows';
 import { findHeader } from './header';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from './limits';
 import { parseTableRows } from './tableRows';
-import type { ProgressListener, Refusal, Refused, WeightFile } from './types';
+import type {  Refusal, Refused, WeightFile } from './types';
 
 export type ParseResult = { status: 'parsed'; file: WeightFile } | Refused;
 
@@ -25,7 +27,7 @@ function hasSeveralPeople({ rows }: WeightFile): boolean {
 /** Reads the weigh-ins of a CSV file. Any content gives a result or a refusal, never an exception. */
 export async function parseWeightFile(
   bytes: Uint8Array,
-  onProgress?: ProgressListener,
+  reportProgress?: ReportProgress,
 ): Promise<ParseResult> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) return refuseFile({ reason: 'tooLarge' });
 
@@ -45,6 +47,6 @@ export async function parseWeightFile(
   const brokenRow = rows.find((row) => row.hasUnclosedQuote);
   if (brokenRow) return refuseFile({ reason: 'unclosedQuote', lineNumber: brokenRow.lineNumber });
 
-  const file = await parseTableRows(rows.slice(rowIndex + 1), search.header, onProgress);
+  const file = await parseTableRows(rows.slice(rowIndex + 1), search.header, reportProgress);
   return hasSeveralPeople(file) ? refuseFile({ reason: 'severalPeople' }) : { status: 'parsed', file };
 }

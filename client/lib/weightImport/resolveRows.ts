@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/lib/async/batches';
 import { getDatePart, type LocalDate } from '@/lib/dates/localDates';
 
-import { forEachInBatches } from './batches';
 import type { Answers, DateOrder, ResolvedRow, SkippedRow, WeightFile } from './types';
 
 export interface ResolvedRows {

@@ -1,4 +1,6 @@
-import { forEachInBatches } from './batches';
+import { forEachInBatches } from '@/lib/async/batches';
+import type { ReportProgress } from '@/lib/async/progress';
+
 import type { CalendarReadings } from './calendarDate';
 import { isBlankCell } from './cellText';
 import { matchColumns, type Columns } from './columns';
@@ -7,7 +9,7 @@ import { parseDateCell, type DateCell } from './dateCell';
 import type { Header } from './header';
 import { parseHeading, type Heading } from './headings';
 import { selectRowCells, type RowCells } from './rowCells';
-import type { DateOrder, ParsedRow, ProgressListener, SkippedRow, WeightFile } from './types';
+import type { DateOrder, ParsedRow,  SkippedRow, WeightFile } from './types';
 import { parseWeighInRow } from './weighInRow';
 import { parseUnitCell } from './weightCell';
 
@@ -85,7 +87,7 @@ function parseTableRow(state: TableState, row: CsvRow): ParsedRow | SkippedRow |
 export async function parseTableRows(
   csvRows: CsvRow[],
   { delimiter, columns }: Header,
-  onProgress?: ProgressListener,
+  reportProgress?: ReportProgress,
 ): Promise<WeightFile> {
   const state: TableState = {
     delimiter,
@@ -105,6 +107,6 @@ export async function parseTableRows(
     else rows.push(row);
   }
 
-  await forEachInBatches(csvRows, collectRow, onProgress);
+  await forEachInBatches(csvRows, collectRow, reportProgress);
   return { rows, skippedRows, provenDateOrders: [...state.provenDateOrders] };
 }

@@ -81,6 +81,3 @@ export interface Answers {
   units: Units | null;
   dateOrder: DateOrder | null;
 }
-
-/** Receives the completed fraction of a task, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;

@@ -9,9 +9,11 @@ import { StackHeader } from '@/components/Headers';
 import { Column } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useUi } from '@/components/UiContext';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useSettings, useStores } from '@/hooks/useStores';
+import { useTask } from '@/hooks/useTask';
 import type { RootScreenProps } from '@/navigation/routes';
 import { loadNotebookSummary, saveBackup, shareBackup, type BackupResult } from '@/store/backup';
 
@@ -19,8 +21,6 @@ import { formatLastBackup } from './backupDates';
 import { BackupOutcome } from './BackupOutcome';
 import { describeBackupFailure } from './failureText';
 import { SummaryTable } from './SummaryTable';
-import { TaskProgress } from './TaskProgress';
-import { useTask } from './useTask';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
   const stores = useStores();

@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
 import { TabHeader } from '@/components/Headers';
 import { Screen } from '@/components/Screen';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useAction } from '@/hooks/useAction';
 import { useLocalization, useStores } from '@/hooks/useStores';
 import { recoverFromBackup, recoverWithNewNotebook } from '@/store/restore';
 import { startApp } from '@/store/startup';
 
 import { RestoreReview } from './RestoreReview';
-import { TaskProgress } from './TaskProgress';
 import { useRestore } from './useRestore';
 
 /** Replaces the whole app while its database cannot be opened, so it runs outside any navigator. */
@@ -63,14 +63,16 @@ export function RecoveryScreen(): ReactElement {
       message: t('recovery.restoreMessage'),
       confirmLabel: t('restore.confirmations.fill.action'),
     };
+    const footer = (
+      <>
+        <Button label={t('restore.action')} onPress={() => confirmRestore(confirmation)} />
+        <Button variant="plain" label={t('common.back')} onPress={closeBackup} />
+      </>
+    );
     return (
-      <Screen
-        header={header}
-        footer={<Button label={t('restore.action')} onPress={() => confirmRestore(confirmation)} />}
-      >
+      <Screen header={header} footer={footer}>
         {failureBanner}
         <RestoreReview preview={preview} currentSummary={null} />
-        <Button variant="plain" label={t('common.back')} onPress={closeBackup} />
       </Screen>
     );
   }

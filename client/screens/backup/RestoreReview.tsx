@@ -31,8 +31,8 @@ export function RestoreReview({ preview, currentSummary }: RestoreReviewProps): 
         <ListRow
           icon="archive"
           tone="accent"
-          title={file.directory === 'backups' ? t('restore.safetyBackup') : displayName}
-          subtitle={formatBackupTime(archive.backedUpAt, localization)}
+          title={formatBackupTime(archive.backedUpAt, localization)}
+          subtitle={file.directory === 'backups' ? t('restore.safetyBackup') : displayName}
         />
       </RowGroup>
       {archive.missingPhotoCount > 0 && (

@@ -4,9 +4,11 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { StackHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization } from '@/hooks/useStores';
 import { hasRecords } from '@/lib/backup/notebook';
@@ -16,7 +18,6 @@ import { restoreBackup } from '@/store/restore';
 
 import { DeleteSafetyBackupButton } from './DeleteSafetyBackupButton';
 import { RestoreReview } from './RestoreReview';
-import { TaskProgress } from './TaskProgress';
 import { useRestore } from './useRestore';
 
 export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>): ReactElement {
@@ -45,7 +46,6 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
       action={canDelete && <DeleteSafetyBackupButton fileName={safetyFileName} />}
     />
   );
-  const failureBanner = failureText && <Banner tone="danger" icon="alert-circle" {...failureText} />;
 
   if (task.fraction !== null) {
     const title = t(preview ? 'restore.restoring' : 'restore.checking');
@@ -69,12 +69,11 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
           />
         }
       >
-        {failureBanner}
-        <EmptyState
+        {failureText ? <FailureState {...failureText} /> : <EmptyState
           illustration="grid"
           title={t('restore.introduction.title')}
           message={t(safetyFileName ? 'restore.introduction.safetyMessage' : 'restore.introduction.message')}
-        />
+        />}
       </Screen>
     );
   }
@@ -93,7 +92,7 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
             header={header}
             footer={<Button label={t('restore.action')} onPress={() => confirmRestore(confirmation)} />}
           >
-            {failureBanner}
+            {failureText && <Banner tone="danger" icon="alert-circle" {...failureText} />}
             <RestoreReview preview={preview} currentSummary={currentSummary} />
             {!safetyFileName && (
               <Button variant="plain" label={t('restore.useAnotherFile')} onPress={closeBackup} />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Confirmation } from '@/components/feedback/ConfirmDialog';
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
 import { useLocalization, useStores } from '@/hooks/useStores';
+import { useTask, type Task } from '@/hooks/useTask';
 import { getLocalization } from '@/store/environment';
 import type { restoreBackup } from '@/store/restore';
 import {
@@ -13,7 +14,6 @@ import {
 } from '@/store/restorePreview';
 
 import { describeRestoreFailure, type FailureText } from './failureText';
-import { useTask, type Task } from './useTask';
 
 interface Restore {
   task: Task;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { useFeedback } from '@/components/feedback/FeedbackProvider';
 import { ListRow } from '@/components/ListRow';
-import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useAction } from '@/hooks/useAction';
 import { useLocalization, useStores } from '@/hooks/useStores';
@@ -42,20 +42,8 @@ export function IntroStep({ onChooseFile }: { onChooseFile: () => void }): React
   );
 }
 
-export function ReadingStep({ fileName, fraction }: { fileName: string; fraction: number }): ReactElement {
-  const { t } = useLocalization();
-  const title = t('weightImport.reading.title');
-  return (
-    <ImportFrame fileName={fileName}>
-      <EmptyState illustration="document" title={title} message={t('weightImport.reading.message')}>
-        <ProgressBar label={title} fraction={fraction} />
-      </EmptyState>
-    </ImportFrame>
-  );
-}
-
 interface FailureStepProps {
-  fileName: string;
+  fileName: string | undefined;
   title: string;
   remedy: string;
   onChooseFile: () => void;
@@ -63,16 +51,13 @@ interface FailureStepProps {
 
 export function FailureStep({ fileName, title, remedy, onChooseFile }: FailureStepProps): ReactElement {
   const { t } = useLocalization();
-  useAnnouncement(`${title}. ${remedy}`);
   return (
     <ImportFrame
       fileName={fileName}
       fileDetail={t('weightImport.nothingImported')}
       footer={<Button label={t('weightImport.chooseAnotherFile')} onPress={onChooseFile} />}
     >
-      <View role="alert" aria-live="polite" style={styles.outcome}>
-        <EmptyState illustration="alert" title={title} message={remedy} />
-      </View>
+      <FailureState title={title} message={remedy} />
     </ImportFrame>
   );
 }

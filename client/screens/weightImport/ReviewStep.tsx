@@ -1,14 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
 import { QueryView } from '@/components/QueryView';
 import { StatRow } from '@/components/StatRow';
-import { useAction } from '@/hooks/useAction';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useQuery } from '@/hooks/useQuery';
 import { useLocalization, useStores } from '@/hooks/useStores';
+import { useTask } from '@/hooks/useTask';
+import { getErrorMessage } from '@/lib/errors/errorMessages';
 import { listOpenQuestions, listQuestions } from '@/lib/weightImport/questions';
 import type { Answers, WeightFile } from '@/lib/weightImport/types';
 import type { Stores } from '@/store/stores';
@@ -35,7 +37,7 @@ function RowCounts({ preview }: { preview: ImportPreview | null }): ReactElement
 }
 
 interface ReviewStepProps {
-  fileName: string;
+  fileName: string | undefined;
   file: WeightFile;
   onChooseFile: () => void;
   onImported: (entryIds: string[]) => void;
@@ -44,16 +46,15 @@ interface ReviewStepProps {
 export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewStepProps): ReactElement {
   const stores = useStores();
   const { t, dates } = useLocalization();
-  const { runAction, isRunning: isImporting } = useAction();
+  const { runTask, cancelTask, isRunning, fraction, failure } = useTask();
   const [answers, setAnswers] = useState<Answers>({ units: null, dateOrder: null });
-  const [fraction, setFraction] = useState(0);
   const questions = useMemo(() => listQuestions(file), [file]);
   const query = useQuery(
     [],
     useCallback((currentStores: Stores) => loadImportPreview(currentStores, file, answers), [file, answers]),
   );
-  // Leaving would not stop the transaction, and the user would lose its Undo.
-  usePreventRemove(isImporting, () => undefined);
+  // An import that committed after the user left would have no Undo.
+  usePreventRemove(isRunning, cancelTask);
 
   const preview = query.status === 'ready' ? query.data : null;
   const isSettled =
@@ -62,13 +63,13 @@ export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewS
   const hasNothingNew = isSettled && newRowCount === 0;
 
   function changeAnswers(changes: Partial<Answers>): void {
-    if (!isImporting) setAnswers({ ...answers, ...changes });
+    setAnswers({ ...answers, ...changes });
   }
 
   function startImport(): void {
-    runAction(async () => {
-      setFraction(0);
-      const entryIds = await importWeights(stores, file, answers, setFraction);
+    runTask(async (reportProgress) => {
+      await reportProgress(0);
+      const entryIds = await importWeights(stores, file, answers, reportProgress);
       stores.services.haptics.playSuccess();
       onImported(entryIds);
     });
@@ -78,16 +79,14 @@ export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewS
     if (hasNothingNew) return <Button label={t('weightImport.chooseAnotherFile')} onPress={onChooseFile} />;
     const label =
       newRowCount > 0 ? t('weightImport.importCount', { count: newRowCount }) : t('weightImport.import');
+    return <Button label={label} isDisabled={!isSettled} onPress={startImport} />;
+  }
+
+  if (fraction !== null) {
     return (
-      <>
-        {isImporting && <ProgressBar label={t('weightImport.importing')} fraction={fraction} />}
-        <Button
-          label={isImporting ? t('weightImport.importing') : label}
-          isDisabled={!isSettled}
-          isBusy={isImporting}
-          onPress={startImport}
-        />
-      </>
+      <ImportFrame fileName={fileName}>
+        <TaskProgress title={t('weightImport.importing')} fraction={fraction} onCancel={cancelTask} />
+      </ImportFrame>
     );
   }
 
@@ -99,6 +98,7 @@ export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewS
       fileDetail={rangeEnds.map(dates.formatFullDate).join(' – ')}
       footer={renderFooter()}
     >
+      {failure && <Banner tone="danger" icon="alert-circle" title={t('weightImport.nothingImported')} message={getErrorMessage(failure.error, t)} />}
       <RowCounts preview={preview} />
       {questions.includes('dateOrder') && (
         <DateOrderQuestion

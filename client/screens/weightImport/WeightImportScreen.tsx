@@ -1,69 +1,79 @@
 import { useState, type ReactElement } from 'react';
 
-import { useAction } from '@/hooks/useAction';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useLocalization, useStores } from '@/hooks/useStores';
+import { useTask } from '@/hooks/useTask';
 import { describeRefusal } from '@/lib/weightImport/messages';
-import type { WeightFile } from '@/lib/weightImport/types';
-import type { PickedDocument } from '@/services/files';
+import type { Refusal, WeightFile } from '@/lib/weightImport/types';
 import { readWeightDocument } from '@/store/weightImport';
 
-import { FailureStep, ImportedStep, IntroStep, ReadingStep } from './ImportSteps';
+import { ImportFrame } from './ImportFrame';
+import { FailureStep, ImportedStep, IntroStep } from './ImportSteps';
 import { ReviewStep } from './ReviewStep';
 
 type Step =
   | { name: 'intro' }
-  | { name: 'reading'; fileName: string; fraction: number }
-  | { name: 'failure'; fileName: string; title: string; remedy: string }
-  | { name: 'review'; fileName: string; file: WeightFile }
+  | { name: 'refused'; refusal: Refusal }
+  | { name: 'review'; file: WeightFile }
   | { name: 'imported'; entryIds: string[] };
 
 export function WeightImportScreen(): ReactElement {
   const stores = useStores();
   const { t } = useLocalization();
-  const { runAction } = useAction();
+  const { runTask, cancelTask, fraction, failure } = useTask();
   const [step, setStep] = useState<Step>({ name: 'intro' });
-
-  async function readDocument(document: PickedDocument): Promise<Step> {
-    const fileName = document.name;
-    function showProgress(fraction: number): void {
-      setStep({ name: 'reading', fileName, fraction });
-    }
-
-    showProgress(0);
-    try {
-      const result = await readWeightDocument(stores, document, showProgress);
-      return result.status === 'parsed'
-        ? { name: 'review', fileName, file: result.file }
-        : { name: 'failure', fileName, ...describeRefusal(result.refusal, t) };
-    } catch {
-      const title = t('weightImport.readFailure.title');
-      return { name: 'failure', fileName, title, remedy: t('weightImport.readFailure.remedy') };
-    }
-  }
+  const [fileName, setFileName] = useState<string>();
 
   function chooseFile(): void {
-    runAction(async () => {
-      const result = await stores.services.documentPicker.pickDocument('csv');
-      if (result.status === 'picked') setStep(await readDocument(result.document));
+    runTask(async (reportProgress) => {
+      const pickResult = await stores.services.documentPicker.pickDocument('csv');
+      if (pickResult.status === 'cancelled') return;
+      setFileName(pickResult.document.name);
+      // A cancelled read must not return to the previous file's step.
+      setStep({ name: 'intro' });
+      await reportProgress(0);
+      const result = await readWeightDocument(stores, pickResult.document, reportProgress);
+      await reportProgress(1);
+      setStep(
+        result.status === 'parsed'
+          ? { name: 'review', file: result.file }
+          : { name: 'refused', refusal: result.refusal },
+      );
     });
   }
 
+  if (fraction !== null) {
+    return (
+      <ImportFrame fileName={fileName}>
+        <TaskProgress title={t('weightImport.reading')} fraction={fraction} onCancel={cancelTask} />
+      </ImportFrame>
+    );
+  }
+  if (failure) {
+    return (
+      <FailureStep
+        fileName={fileName}
+        title={t('weightImport.readFailure.title')}
+        remedy={t('weightImport.readFailure.remedy')}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
   switch (step.name) {
     case 'intro':
       return <IntroStep onChooseFile={chooseFile} />;
-    case 'reading':
-      return <ReadingStep {...step} />;
-    case 'failure':
-      return <FailureStep {...step} onChooseFile={chooseFile} />;
+    case 'refused':
+      return <FailureStep fileName={fileName} {...describeRefusal(step.refusal, t)} onChooseFile={chooseFile} />;
     case 'review':
       return (
         <ReviewStep
-          {...step}
+          fileName={fileName}
+          file={step.file}
           onChooseFile={chooseFile}
           onImported={(entryIds) => setStep({ name: 'imported', entryIds })}
         />
       );
     case 'imported':
-      return <ImportedStep {...step} onUndone={() => setStep({ name: 'intro' })} />;
+      return <ImportedStep entryIds={step.entryIds} onUndone={() => setStep({ name: 'intro' })} />;
   }
 }

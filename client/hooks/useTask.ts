@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
 
-import { useAction } from '@/hooks/useAction';
-import { useStores } from '@/hooks/useStores';
+import type { ReportProgress } from '@/lib/async/progress';
 import { yieldToEventLoop } from '@/lib/async/yieldToEventLoop';
-import type { ReportProgress } from '@/lib/backup/progress';
+
+import { useAction } from './useAction';
+import { useStores } from './useStores';
+
+class TaskCancelledError extends Error {}
 
 export interface Task {
   /** Runs `work` unless earlier work is still running, with the screen kept on. */
@@ -13,7 +16,7 @@ export interface Task {
   isRunning: boolean;
   /** From 0 to 1. Null until the work first reports, as while a picker is open. */
   fraction: number | null;
-  /** Set when the last work rejected without being cancelled. */
+  /** Set when the last work rejected for a reason other than `cancelTask`. */
   failure: { error: unknown } | null;
 }
 
@@ -29,7 +32,7 @@ export function useTask(): Task {
     // Whole percents limit the task to 100 renders.
     setFraction(Math.floor(nextFraction * 100) / 100);
     await yieldToEventLoop();
-    if (isCancelled.current) throw new Error('The task was cancelled');
+    if (isCancelled.current) throw new TaskCancelledError('The task was cancelled');
   }
 
   function runTask(work: (reportProgress: ReportProgress) => Promise<void>): void {
@@ -40,7 +43,8 @@ export function useTask(): Task {
       try {
         await work(reportProgress);
       } catch (error) {
-        if (!isCancelled.current) setFailure({ error });
+        // Work that is past its last report cannot be cancelled, and may still fail.
+        if (!(error instanceof TaskCancelledError)) setFailure({ error });
       } finally {
         allowSleep();
         setFraction(null);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ProgressBar } from '@/components/ProgressBar';
-import { useAnnouncement } from '@/components/useAnnouncement';
-import { useLocalization } from '@/hooks/useStores';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ProgressBar } from './ProgressBar';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TaskProgressProps {
   title: string;
@@ -13,11 +13,12 @@ interface TaskProgressProps {
   onCancel?: () => void;
 }
 
+/** The content of a screen while its `useTask` work runs. */
 export function TaskProgress({ title, fraction, onCancel }: TaskProgressProps): ReactElement {
-  const { t } = useLocalization();
+  const { t } = useTranslation();
   useAnnouncement(title);
   return (
-    <EmptyState illustration="grid" title={title} message={t('backup.keepOpen')}>
+    <EmptyState illustration="grid" title={title} message={t('task.keepOpen')}>
       <ProgressBar label={title} fraction={fraction} />
       <AppText variant="number" align="center" aria-hidden>
         {`${Math.round(fraction * 100)}%`}

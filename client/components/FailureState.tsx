@@ -8,7 +8,7 @@ import { useAnnouncement } from './useAnnouncement';
 export function FailureState({ title, message }: { title: string; message: string }): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View role="alert" aria-live="polite" style={styles.container}>
+    <View role="alert" style={styles.container}>
       <EmptyState illustration="alert" title={title} message={message} />
     </View>
   );

@@ -9,13 +9,7 @@ import { MAX_FILE_BYTE_COUNT } from '@/lib/weightImport/limits';
 import { parseWeightFile, refuseFile, type ParseResult } from '@/lib/weightImport/parseWeightFile';
 import { listOpenQuestions, listQuestions } from '@/lib/weightImport/questions';
 import { resolveRows } from '@/lib/weightImport/resolveRows';
-import type {
-  Answers,
-  
-  ResolvedRow,
-  SkippedRow,
-  WeightFile,
-} from '@/lib/weightImport/types';
+import type { Answers, ResolvedRow, SkippedRow, WeightFile } from '@/lib/weightImport/types';
 import type { FileLocation, PickedDocument } from '@/services/files';
 
 import { createRecordIdentity, getToday } from './environment';
@@ -108,7 +102,9 @@ export async function importWeights(
   return commitChange(stores, ['weights'], async (runner) => {
     const { newRows } = await readPreview(stores, runner, file, answers);
     const entries = await createEntries(stores, newRows);
-    await insertWeightEntries(runner, entries, (insertedRowCount) => reportProgress?.(insertedRowCount / entries.length));
+    await insertWeightEntries(runner, entries, (insertedRowCount) =>
+      reportProgress?.(insertedRowCount / entries.length),
+    );
     return entries.map(({ id }) => id);
   });
 }

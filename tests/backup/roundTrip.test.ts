@@ -1,8 +1,17 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { addExercise, editExercise, setExerciseHidden } from '@/store/exercises';
+import { saveFitTest } from '@/store/fitTests';
+import { archiveProgram } from '@/store/programs';
+import { importWeights } from '@/store/weightImport';
+
+import { addDay } from '../support/measurementDays';
+import { logNextWorkout, startTestProgram } from '../support/programs';
 import { dumpStorage } from '../support/storageDump';
 import { createTestStores } from '../support/testStores';
+import { NO_ANSWERS, parseCsv } from '../support/weightCsv';
+import { PRESS_ID, storeResults } from '../support/worksheets';
 import { VERSION_1_BACKUP } from './archives';
 import { notebookArbitrary } from './notebookArbitrary';
 import { dumpTables, readPhotos, restoreBackupBytes, saveBackupBytes, seedNotebook } from './notebooks';
@@ -49,6 +58,33 @@ test.each(['two-workouts', 'completed'] as const)(
     expect(dumpTables(wiped.fakes)).toEqual(dumpTables(original.fakes));
   },
 );
+
+test('records saved at the limits of the forms and the import survive a backup and a restore', async () => {
+  const original = await createTestStores({ scenario: 'no-program' });
+  const { stores } = original;
+  const name = '💪'.repeat(30);
+  const note = '💪'.repeat(500);
+  await startTestProgram(stores, { scheduleId: 'doubles', firstDayIndex: 89 });
+  await logNextWorkout(stores, { workoutName: name, note, difficulty: 5 });
+  await addExercise(stores, name, { name, isWeighted: true, setCount: 10 });
+  await storeResults(stores, [
+    { reps: 1000, weight: 1000 },
+    { setIndex: 9, reps: 0, weight: 0.01 },
+  ]);
+  await editExercise(stores, PRESS_ID, { name, isWeighted: false, setCount: 1 });
+  await setExerciseHidden(stores, PRESS_ID, true);
+  await addDay(stores, '0001-01-01', { weight: 1000, waist: 0.01, note, photoFileNames: ['a.jpg'] });
+  const results = [{ definition: { id: 'custom', name, unit: 'length' } as const, value: -1000 }];
+  await saveFitTest(stores, null, { date: '2027-01-10', units: 'metric', results });
+  await archiveProgram(stores);
+  const csv = `Date,kg,Note\n1900-01-01T00:00+14:00,1000,${note}\n9999-12-31T23:59-14:00,0.01,`;
+  await importWeights(stores, await parseCsv(csv), NO_ANSWERS);
+  const wiped = await createTestStores({ scenario: 'no-program' });
+
+  await restoreBackupBytes(wiped, await saveBackupBytes(original));
+
+  expect(dumpTables(wiped.fakes)).toEqual(dumpTables(original.fakes));
+});
 
 test('a table that spans several pages is restored whole', async () => {
   const notebook = createSampleNotebook();

@@ -150,18 +150,21 @@ describe('weight import', () => {
     expect(screen.getByRole('radio', { name: 'kg' })).toBeChecked();
   });
 
-  it.each(['Cancel', 'Close'])('returns to the review with nothing added on %s during the import', async (name) => {
-    const app = await openFile(CSV);
-    const dumpBeforeImport = dumpStorage(app.fakes);
-    const resumeWrites = app.fakes.faults.pauseWrites();
-    await pressButton(app, 'Import 2 entries');
+  it.each(['Cancel', 'Close'])(
+    'returns to the review with nothing added on %s during the import',
+    async (name) => {
+      const app = await openFile(CSV);
+      const dumpBeforeImport = dumpStorage(app.fakes);
+      const resumeWrites = app.fakes.faults.pauseWrites();
+      await pressButton(app, 'Import 2 entries');
 
-    await pressButton(app, name);
-    resumeWrites();
+      await pressButton(app, name);
+      resumeWrites();
 
-    expect(await screen.findByRole('button', { name: 'Import 2 entries' })).toBeEnabled();
-    expect(dumpStorage(app.fakes)).toEqual(dumpBeforeImport);
-  });
+      expect(await screen.findByRole('button', { name: 'Import 2 entries' })).toBeEnabled();
+      expect(dumpStorage(app.fakes)).toEqual(dumpBeforeImport);
+    },
+  );
 
   it('returns to the first step on Cancel while the file is read', async () => {
     const app = await openImport();

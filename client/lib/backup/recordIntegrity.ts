@@ -75,7 +75,10 @@ export async function assertIntegrity(records: Records, reportProgress: ReportPr
 
   const rules = createRowRules(records.programs);
 
-  function assertTable<Name extends TableName>(table: Name, reportTableProgress: ReportProgress): Promise<void> {
+  function assertTable<Name extends TableName>(
+    table: Name,
+    reportTableProgress: ReportProgress,
+  ): Promise<void> {
     function assertRow(row: Rows[Name], index: number): void {
       if (rules[table](row)) return;
       const message = `${table}[${index}] has a duplicate key or an unresolved reference`;

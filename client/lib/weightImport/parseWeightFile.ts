@@ -4,7 +4,7 @@ import { normalizeLineEndings, splitCsvRows } from './csvRows';
 import { findHeader } from './header';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from './limits';
 import { parseTableRows } from './tableRows';
-import type {  Refusal, Refused, WeightFile } from './types';
+import type { Refusal, Refused, WeightFile } from './types';
 
 export type ParseResult = { status: 'parsed'; file: WeightFile } | Refused;
 

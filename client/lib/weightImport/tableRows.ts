@@ -9,7 +9,7 @@ import { parseDateCell, type DateCell } from './dateCell';
 import type { Header } from './header';
 import { parseHeading, type Heading } from './headings';
 import { selectRowCells, type RowCells } from './rowCells';
-import type { DateOrder, ParsedRow,  SkippedRow, WeightFile } from './types';
+import type { DateOrder, ParsedRow, SkippedRow, WeightFile } from './types';
 import { parseWeighInRow } from './weighInRow';
 import { parseUnitCell } from './weightCell';
 

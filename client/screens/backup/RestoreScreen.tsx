@@ -69,11 +69,17 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
           />
         }
       >
-        {failureText ? <FailureState {...failureText} /> : <EmptyState
-          illustration="grid"
-          title={t('restore.introduction.title')}
-          message={t(safetyFileName ? 'restore.introduction.safetyMessage' : 'restore.introduction.message')}
-        />}
+        {failureText ? (
+          <FailureState {...failureText} />
+        ) : (
+          <EmptyState
+            illustration="grid"
+            title={t('restore.introduction.title')}
+            message={t(
+              safetyFileName ? 'restore.introduction.safetyMessage' : 'restore.introduction.message',
+            )}
+          />
+        )}
       </Screen>
     );
   }

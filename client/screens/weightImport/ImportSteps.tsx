@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
@@ -87,21 +86,15 @@ export function ImportedStep({
 
   return (
     <ImportFrame footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      <View aria-live="polite" style={styles.outcome}>
-        <EmptyState illustration="chart" title={title} message={t('weightImport.imported.message')}>
-          <Button
-            variant="secondary"
-            icon="rotate-ccw"
-            label={t('weightImport.imported.undo')}
-            isBusy={isRunning}
-            onPress={undoImport}
-          />
-        </EmptyState>
-      </View>
+      <EmptyState illustration="chart" title={title} message={t('weightImport.imported.message')}>
+        <Button
+          variant="secondary"
+          icon="rotate-ccw"
+          label={t('weightImport.imported.undo')}
+          isBusy={isRunning}
+          onPress={undoImport}
+        />
+      </EmptyState>
     </ImportFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  outcome: { flexGrow: 1 },
-});

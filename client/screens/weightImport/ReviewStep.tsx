@@ -84,7 +84,7 @@ export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewS
 
   if (fraction !== null) {
     return (
-      <ImportFrame fileName={fileName}>
+      <ImportFrame>
         <TaskProgress title={t('weightImport.importing')} fraction={fraction} onCancel={cancelTask} />
       </ImportFrame>
     );
@@ -98,7 +98,14 @@ export function ReviewStep({ fileName, file, onChooseFile, onImported }: ReviewS
       fileDetail={rangeEnds.map(dates.formatFullDate).join(' – ')}
       footer={renderFooter()}
     >
-      {failure && <Banner tone="danger" icon="alert-circle" title={t('weightImport.nothingImported')} message={getErrorMessage(failure.error, t)} />}
+      {failure && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={t('weightImport.nothingImported')}
+          message={getErrorMessage(failure.error, t)}
+        />
+      )}
       <RowCounts preview={preview} />
       {questions.includes('dateOrder') && (
         <DateOrderQuestion

@@ -44,7 +44,7 @@ export function WeightImportScreen(): ReactElement {
 
   if (fraction !== null) {
     return (
-      <ImportFrame fileName={fileName}>
+      <ImportFrame>
         <TaskProgress title={t('weightImport.reading')} fraction={fraction} onCancel={cancelTask} />
       </ImportFrame>
     );
@@ -63,7 +63,9 @@ export function WeightImportScreen(): ReactElement {
     case 'intro':
       return <IntroStep onChooseFile={chooseFile} />;
     case 'refused':
-      return <FailureStep fileName={fileName} {...describeRefusal(step.refusal, t)} onChooseFile={chooseFile} />;
+      return (
+        <FailureStep fileName={fileName} {...describeRefusal(step.refusal, t)} onChooseFile={chooseFile} />
+      );
     case 'review':
       return (
         <ReviewStep

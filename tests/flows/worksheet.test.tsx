@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { getBundledExercises } from '@/lib/worksheet/bundledExercises';
 import { startProgram } from '@/store/programs';
@@ -105,6 +106,18 @@ describe('the worksheet', () => {
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Standard Pull-Ups, Last time 6, Skipped' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Log 7 × 20 lb' })).toBeOnTheScreen();
+  });
+
+  it('announces a stepped value to screen readers', async () => {
+    const app = await openWorksheet();
+    const announce = jest.spyOn(
+      AccessibilityInfo,
+      Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility',
+    );
+
+    await pressButton(app, 'More reps');
+
+    expect(announce.mock.lastCall?.[0]).toBe('6 reps');
   });
 
   it('logs a typed weight', async () => {

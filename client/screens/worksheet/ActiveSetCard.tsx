@@ -49,7 +49,7 @@ export function ActiveSetCard({ row, draft, onChangeDraft, onClear }: ActiveSetC
         <Row align="flex-start">
           <Column fills>
             <AppText variant="label">{describePosition(row, t)}</AppText>
-            <AppText variant="title" role="heading" aria-live="polite">
+            <AppText variant="title" role="heading">
               {exercise.name}
             </AppText>
           </Column>

@@ -49,6 +49,7 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
       setCount !== initialValues.setCount,
   );
   const nameError = findNameError(name, exercises, exerciseId);
+  const setCountText = t('worksheet.setCount', { count: setCount });
 
   function saveExercise(): void {
     setHasTriedSaving(true);
@@ -67,6 +68,7 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
   return (
     <FormScreen
       title={title}
+      hasSeveralInputs={false}
       headerAction={
         exercise && (
           <DeleteButton
@@ -103,10 +105,11 @@ function ExerciseForm({ title, workoutName, exerciseId, exercises }: ExerciseFor
             <Stepper
               decreaseLabel={t('worksheet.list.decreaseSets')}
               increaseLabel={t('worksheet.list.increaseSets')}
+              valueText={setCountText}
               onStep={(direction) => updateSetCount((count) => stepSetCount(count, direction))}
             >
-              <AppText variant="bodyStrong" align="center" aria-live="polite">
-                {t('worksheet.setCount', { count: setCount })}
+              <AppText variant="bodyStrong" align="center">
+                {setCountText}
               </AppText>
             </Stepper>
           </Row>

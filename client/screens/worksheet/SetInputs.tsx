@@ -40,6 +40,7 @@ export function SetInputs({ draft, onChange }: SetInputsProps): ReactElement {
         unit={field === 'weight' ? units.weight : undefined}
         rules={field === 'reps' ? REPS_RULES : undefined}
         isRequired={field === 'reps'}
+        hasNextField={field === 'reps' && draft.isWeighted}
         autoFocus={field === typedField}
         onChangeText={(text) => {
           // Otherwise correcting an invalid value would swap the field for its stepper mid-word.
@@ -52,19 +53,20 @@ export function SetInputs({ draft, onChange }: SetInputsProps): ReactElement {
 
   function renderStepper(field: DraftField): ReactElement {
     const value = draft[field].trim() || EMPTY_VALUE;
+    const valueText = `${value} ${units[field]}`;
     return (
       <Stepper
         decreaseLabel={t(`worksheet.${field}.decrease`)}
         increaseLabel={t(`worksheet.${field}.increase`)}
+        valueText={valueText}
         onStep={(direction) => onChange((current) => stepDraft(current, field, direction))}
       >
         <Touchable
           aria-label={t('common.labelAndValue', {
             label: t(`worksheet.${field}.label`),
-            value: `${value} ${units[field]}`,
+            value: valueText,
           })}
           accessibilityHint={t('worksheet.typeHint')}
-          aria-live="polite"
           style={styles.valueButton}
           onPress={() => setTypedField(field)}
         >

@@ -8,5 +8,5 @@ import { pressButton } from './navigation';
 export async function switchToMetric(page: Page, t: Translate): Promise<void> {
   await pressButton(page, t('settings.title'));
   await page.getByRole('radio', { name: /kg/ }).click();
-  await pressButton(page, t('common.back'));
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 }

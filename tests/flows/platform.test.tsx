@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { describePlatform } from '../device/platforms';
 import { confirmDialog, pressButton } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
@@ -72,6 +74,27 @@ describe('screen reader', () => {
     await pressButton(app, /Start at/);
     await app.user.paste(screen.getByLabelText('Day'), '91');
     expect(getAnnouncements()).toEqual(['This schedule has 90 days']);
+  });
+});
+
+describe('return key', () => {
+  async function findWaistField(decimalSeparator) {
+    const app = await renderApp();
+    app.fakes.locale.updateLocale({ decimalSeparator });
+    await app.enterForeground();
+    await pressButton(app, /Add your measurements/);
+    return screen.findByLabelText('Waist');
+  }
+
+  it('moves to the next field in a region with a decimal comma', async () => {
+    fireEvent(await findWaistField(','), 'submitEditing');
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+  });
+
+  describePlatform('ios', () => {
+    it('has no type on the decimal pad, where one would add a second toolbar', async () => {
+      expect(await findWaistField('.')).not.toHaveProp('returnKeyType');
+    });
   });
 });
 

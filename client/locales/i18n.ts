@@ -4,8 +4,8 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/lib/settings/types';
 
-import en from './en';
-import es from './es';
+import en from './en.json';
+import es from './es.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
-import en from './en';
-import es from './es';
+import en from './en.json';
+import es from './es.json';
 import { createI18n } from './i18n';
 
 function getPlaceholdersByKey(node, prefix = '') {

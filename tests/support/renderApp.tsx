@@ -3,8 +3,8 @@ import { Platform, View } from 'react-native';
 
 import { App } from '@/App';
 import type { LocalDateTime } from '@/lib/dates/localDates';
-import en from '@/locales/en';
-import es from '@/locales/es';
+import en from '@/locales/en.json';
+import es from '@/locales/es.json';
 import type { DateTimePickerProps } from '@/services/types';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeServices';

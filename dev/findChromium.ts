@@ -9,8 +9,8 @@ function findChromium(): string {
   const candidatePaths = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
+  const executablePath = configuredPath ?? candidatePaths.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
 }

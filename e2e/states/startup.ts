@@ -64,4 +64,21 @@ export const states: ScreenState[] = [
       await pressButton(page, t('common.done'));
     },
   },
+  {
+    name: 'crash',
+    scenario: 'day-1',
+    expectedError: /Injected render failure/,
+    open: async (page, t) => {
+      // Settings reads the version while it renders.
+      await page.evaluate(() => {
+        Object.defineProperty(window.preview?.services.system, 'appVersion', {
+          get: () => {
+            throw new Error('Injected render failure');
+          },
+        });
+      });
+      await pressButton(page, t('settings.title'));
+      await waitForText(page, t('common.crash.title'));
+    },
+  },
 ];

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 
-// Only report, backup and import code uses these libraries, so evaluating any of that code evaluates one.
+// Only chart, report, backup and import code uses these libraries, so evaluating any of that code evaluates one.
 const mockEvaluatedModules: string[] = [];
 jest.mock('papaparse', () => mockEvaluatedModules.push('papaparse'));
 jest.mock('mustache', () => mockEvaluatedModules.push('mustache'));
 jest.mock('valibot', () => mockEvaluatedModules.push('valibot'));
-jest.mock('d3-scale', () => mockEvaluatedModules.push('d3-scale'));
+jest.mock('d3-shape', () => mockEvaluatedModules.push('d3-shape'));
 
 it('shows Profile without evaluating the chart, report, backup or import libraries', async () => {
   await renderApp({ scenario: 'mid-program' });

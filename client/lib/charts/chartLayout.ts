@@ -1,4 +1,4 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
 import { fromDayNumber, type LocalDate } from '@/lib/dates/localDates';
@@ -53,18 +53,24 @@ export interface ChartLayout {
   getTimeAt: (x: number) => number;
 }
 
-type Scale = ScaleLinear<number, number>;
+type Interval = readonly [start: number, end: number];
 
-function createValueAxis(values: number[], { top, bottom }: PlotBounds): { scale: Scale; ticks: number[] } {
+/** Maps `value` linearly from `source` to `target`. An empty `source` maps to the center of `target`. */
+function mapInterval(value: number, source: Interval, target: Interval): number {
+  const fraction = source[0] === source[1] ? 0.5 : (value - source[0]) / (source[1] - source[0]);
+  return target[0] + fraction * (target[1] - target[0]);
+}
+
+function createValueAxis(values: number[]): { domain: Interval; ticks: number[] } {
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
   if (maximum - minimum > MIN_VALUE_SPAN) {
-    const scale = scaleLinear([minimum, maximum], [bottom, top]).nice(VALUE_TICK_COUNT);
-    return { scale, ticks: scale.ticks(VALUE_TICK_COUNT) };
+    const domain = nice(minimum, maximum, VALUE_TICK_COUNT);
+    return { domain, ticks: ticks(...domain, VALUE_TICK_COUNT) };
   }
   const center = (minimum + maximum) / 2;
-  const scale = scaleLinear([center - MIN_VALUE_SPAN / 2, center + MIN_VALUE_SPAN / 2], [bottom, top]);
-  return { scale, ticks: scale.ticks(MIN_VALUE_SPAN).filter((tick) => tick >= 0 || minimum < 0) };
+  const domain: Interval = [center - MIN_VALUE_SPAN / 2, center + MIN_VALUE_SPAN / 2];
+  return { domain, ticks: ticks(...domain, MIN_VALUE_SPAN).filter((tick) => tick >= 0 || minimum < 0) };
 }
 
 function createDateTicks(startTime: number, endTime: number, { left, right }: PlotBounds): DateTick[] {
@@ -90,15 +96,15 @@ export function createChartLayout({ points, trend }: ChartSeries, plot: PlotBoun
   const values = drawnPoints.map(({ value }) => value);
   const startTime = Math.min(...times);
   const endTime = Math.max(...times);
-  // With startTime equal to endTime, d3 maps every time to the center of the range.
-  const timeScale = scaleLinear(
-    [startTime, endTime],
-    [plot.left + HORIZONTAL_INSET, plot.right - HORIZONTAL_INSET],
-  );
-  const valueAxis = createValueAxis(values, plot);
+  const timeDomain: Interval = [startTime, endTime];
+  const xRange: Interval = [plot.left + HORIZONTAL_INSET, plot.right - HORIZONTAL_INSET];
+  const valueAxis = createValueAxis(values);
 
   function getPosition({ time, value }: ChartPoint): Position {
-    return { x: roundToDecimals(timeScale(time), 1), y: roundToDecimals(valueAxis.scale(value), 1) };
+    return {
+      x: roundToDecimals(mapInterval(time, timeDomain, xRange), 1),
+      y: roundToDecimals(mapInterval(value, valueAxis.domain, [plot.bottom, plot.top]), 1),
+    };
   }
 
   const vertices = linePoints.map(getPosition).map(({ x, y }): [number, number] => [x, y]);
@@ -114,6 +120,6 @@ export function createChartLayout({ points, trend }: ChartSeries, plot: PlotBoun
     areaPath: hasLine ? area().y0(plot.bottom).curve(curveMonotoneX)(vertices) : null,
     lineEnd: getPosition(lastLinePoint),
     getPosition,
-    getTimeAt: (x) => timeScale.invert(x),
+    getTimeAt: (x) => mapInterval(x, xRange, timeDomain),
   };
 }

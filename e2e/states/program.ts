@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/settings/types';
 
-import { openTab, pressButton, waitForText } from '../support/navigation';
+import { openScheduleDay, openTab, pressButton, waitForText } from '../support/navigation';
 import type { ScreenState } from '../support/screenState';
 
 async function startAtDay(page: Page, t: Translate, dayIndex: number): Promise<void> {
@@ -20,8 +20,7 @@ async function openLog(page: Page, t: Translate): Promise<void> {
 }
 
 async function openDay(page: Page, t: Translate, dayIndex: number): Promise<void> {
-  await openTab(page, t('tabs.Schedule'));
-  await pressButton(page, `${t('program.day', { dayIndex })},`);
+  await openScheduleDay(page, t, dayIndex);
   await page.getByRole('button', { name: t('common.more') }).waitFor();
 }
 

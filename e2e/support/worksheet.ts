@@ -2,14 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '@/lib/settings/types';
 
-import { openTab, pressButton, waitForText } from './navigation';
+import { openScheduleDay, pressButton, waitForText } from './navigation';
 
 /** Days of `mid-program`. */
 export const DAYS = { twoSets: 18, finished: 29, withoutList: 34, eccentricUpper: 36 };
 
 export async function openWorksheet(page: Page, t: Translate, dayIndex = DAYS.eccentricUpper): Promise<void> {
-  await openTab(page, t('tabs.Schedule'));
-  await pressButton(page, `${t('program.day', { dayIndex })},`);
+  await openScheduleDay(page, t, dayIndex);
   await pressButton(page, new RegExp(`^${t('worksheet.title')}`));
 }
 

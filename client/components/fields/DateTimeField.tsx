@@ -25,8 +25,6 @@ interface DateTimeFieldProps {
   /** `field` is a labelled box; `row` belongs in a `RowGroup`. */
   appearance?: 'field' | 'row';
   rowIcon?: IconName;
-  /** Replaces the formatted value, for a record that has none yet. */
-  displayText?: string;
 }
 
 function PickerOverlay({
@@ -70,11 +68,11 @@ function PickerOverlay({
 }
 
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
-  const { mode, label, value, appearance = 'field', rowIcon, displayText } = props;
+  const { mode, label, value, appearance = 'field', rowIcon } = props;
   const { t } = useTranslation();
   const { dates } = useUi();
   const [isOpen, setIsOpen] = useState(false);
-  const text = displayText ?? (mode === 'date' ? dates.formatRelativeDate(value) : dates.formatTime(value));
+  const text = mode === 'date' ? dates.formatRelativeDate(value) : dates.formatTime(value);
   const accessibleName = t('common.labelAndValue', { label, value: text });
 
   function openPicker(): void {
